@@ -14,7 +14,7 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 const idStatusSchema = z.enum(['none', 'pending', 'verified', 'failed']);
 export type IdStatus = z.infer<typeof idStatusSchema>;
 
-export const ID_FAILURES = ['unreadable', 'too_small', 'blank', 'same_picture', 'already_used', 'rejected'] as const;
+export const ID_FAILURES = ['too_small', 'blank', 'same_picture', 'already_used', 'rejected'] as const;
 export type IdFailure = (typeof ID_FAILURES)[number];
 
 /** The card that stands for a person wherever others see them. It never holds a contact. */
@@ -114,15 +114,13 @@ export const submitIdentityContract = defineContract({
   summary: 'Submit an ID photo and a selfie for verification',
   files: ['document', 'selfie'],
   input: z.object({
-    consent: z
-      .string()
-      .refine(
-        (consent) => consent === 'true',
-        because({
-          en: 'We need your consent to check these photos.',
-          fr: 'Votre consentement est requis pour vérifier ces photos.',
-        }),
-      ),
+    consent: z.string().refine(
+      (consent) => consent === 'true',
+      because({
+        en: 'We need your consent to check these photos.',
+        fr: 'Votre consentement est requis pour vérifier ces photos.',
+      }),
+    ),
   }),
   output: userSchema.pick({ idStatus: true, idFailure: true, idTriesLeft: true }),
 });
