@@ -1,0 +1,142 @@
+// Threads, their messages, and the system lines that record what happened to a booking.
+import * as z from 'zod';
+import { MAX_MESSAGE_CHARACTERS, countCharacters, isBlank } from '../rules/message-rules';
+import { because } from '../utils/validation';
+import { byId, defineContract } from './contract';
+import { idField, instantField, queryNumber, textField } from './fields';
+import { placeSchema } from './place-contract';
+import { personSchema } from './user-contract';
+
+/** One emoji can take 15 UTF-16 units. */
+const MAX_MESSAGE_UNITS = 16 * MAX_MESSAGE_CHARACTERS;
+export const MAX_MESSAGES_PER_PAGE = 200;
+
+export const seqField = z.int32().min(0);
+
+export const messageBodyField = textField(MAX_MESSAGE_UNITS)
+  .refine((body) => !isBlank(body), because({ en: 'Write a message first.', fr: 'Écrivez d’abord un message.' }))
+  .refine(
+    (body) => body.length <= MAX_MESSAGE_CHARACTERS || countCharacters(body) <= MAX_MESSAGE_CHARACTERS,
+    because({
+      en: `Use at most ${MAX_MESSAGE_CHARACTERS} characters.`,
+      fr: `Utilisez au plus ${MAX_MESSAGE_CHARACTERS} caractères.`,
+    }),
+  );
+
+const BOOKING_LINE_CODES = [
+  'requested',
+  'accepted',
+  'declined',
+  'expired',
+  'capture_failed',
+  'withdrawn',
+  'cancelled_by_passenger',
+  'cancelled_by_driver',
+  'pickup_moved',
+  'started',
+  'completed',
+  'passenger_no_show',
+  'driver_no_show',
+  'refunded',
+] as const;
+export type BookingLineCode = (typeof BOOKING_LINE_CODES)[number];
+
+const lineSchema = z.object({
+  code: z.enum([...BOOKING_LINE_CODES, 'automatic_reply']),
+  tripId: z.uuid().optional(),
+  bookingId: z.uuid().optional(),
+  /** With `pickup_moved`: the new time, at the pickup's offset. */
+  pickupAt: z.string().optional(),
+  /** With `refunded`. */
+  amountCents: z.int().optional(),
+});
+export type Line = z.infer<typeof lineSchema>;
+
+export const messageSchema = z.object({
+  id: z.uuid(),
+  threadId: z.uuid(),
+  /** 1, 2, 3… in its thread. */
+  seq: z.int(),
+  kind: z.enum(['text', 'system']),
+  /** For a system line, whoever caused it; null when neither member did. */
+  senderId: z.uuid().nullable(),
+  clientId: z.uuid().nullable(),
+  body: z.string(),
+  /** What a system line records, for clients that word it themselves. */
+  line: lineSchema.nullable(),
+  sentAt: z.string(),
+  /** When the other side read it. */
+  readAt: z.string().nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** The booking that a trip thread is about: a live one if there is any, otherwise the latest. */
+const rideSchema = z.object({
+  bookingId: z.uuid(),
+  status: z.string(),
+  /** The reader's part in it. */
+  role: z.enum(['driver', 'passenger']),
+  pickup: placeSchema,
+  pickupAt: z.string(),
+  dropoff: placeSchema,
+});
+export type Ride = z.infer<typeof rideSchema>;
+
+const threadSchema = z.object({
+  id: z.uuid(),
+  kind: z.enum(['trip', 'support']),
+  tripId: z.uuid().nullable(),
+  memberIds: z.array(z.uuid()),
+  /** Who the reader talks to; null for support. */
+  other: personSchema.nullable(),
+  ride: rideSchema.nullable(),
+  /** Why nobody can write here, if so. */
+  readOnly: z.enum(['ended', 'blocked']).nullable(),
+  lastMessage: messageSchema.nullable(),
+  unread: z.int(),
+  /** How far each side has read. */
+  readSeq: z.int(),
+  otherReadSeq: z.int(),
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+export const listThreadsContract = defineContract({
+  method: 'GET',
+  path: '/threads',
+  summary: 'The user’s threads, latest activity first; the first page always holds the support thread',
+  input: z.object({
+    limit: queryNumber(z.int().min(1).max(200)).default(50),
+    cursor: z
+      .string()
+      .transform((cursor) => cursor.split('_'))
+      .pipe(z.tuple([instantField, idField]))
+      .optional(),
+  }),
+  output: z.object({
+    threads: z.array(threadSchema),
+    nextCursor: z.string().nullable(),
+    /** Over all threads, on any page. */
+    unread: z.int(),
+  }),
+});
+
+export const getThreadContract = defineContract({
+  method: 'GET',
+  path: '/threads/:id',
+  summary: 'One thread',
+  input: byId,
+  output: threadSchema,
+});
+
+export const listMessagesContract = defineContract({
+  method: 'GET',
+  path: '/threads/:id/messages',
+  summary:
+    'Messages, oldest first: those just past `after` if it is given, otherwise the latest ones short of `before`',
+  input: byId.extend({
+    after: queryNumber(seqField).optional(),
+    before: queryNumber(seqField).optional(),
+    limit: queryNumber(z.int().min(1).max(MAX_MESSAGES_PER_PAGE)).default(50),
+  }),
+  output: z.object({ messages: z.array(messageSchema) }),
+});
