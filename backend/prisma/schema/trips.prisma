@@ -1,0 +1,89 @@
+// Routes, trips, weekly series and route alerts.
+
+model Route {
+  id          Int    @id @default(autoincrement())
+  fingerprint String @unique
+  choice      Int
+  name        String
+  polyline    String
+  distanceM   Int    @map("distance_m")
+  durationMin Int    @map("duration_min")
+  places      Json
+  ferries     Json
+  calls       Json
+
+  trips  Trip[]
+  series Series[]
+
+  @@map("routes")
+}
+
+model Series {
+  id             String    @id @default(uuid()) @db.Uuid
+  driverId       String    @map("driver_id") @db.Uuid
+  vehicleId      String    @map("vehicle_id") @db.Uuid
+  routeId        Int       @map("route_id")
+  weekdays       Int[]
+  time           String
+  firstDate      String    @map("first_date")
+  until          String
+  createdThrough String    @map("created_through")
+  seatsTotal     Int       @map("seats_total")
+  seatPriceCents Int       @map("seat_price_cents")
+  tollCents      Int       @map("toll_cents")
+  prefs          String[]
+  maxDetourMin   Int       @map("max_detour_min")
+  extendAt       DateTime? @map("extend_at") @db.Timestamptz
+  createdAt      DateTime  @map("created_at") @db.Timestamptz
+
+  route Route @relation(fields: [routeId], references: [id])
+
+  @@map("series")
+}
+
+model Trip {
+  id             String    @id @default(uuid()) @db.Uuid
+  driverId       String    @map("driver_id") @db.Uuid
+  vehicleId      String    @map("vehicle_id") @db.Uuid
+  routeId        Int       @map("route_id")
+  seriesId       String?   @map("series_id") @db.Uuid
+  seriesDate     String?   @map("series_date")
+  originPlace    Json      @map("origin_place")
+  destPlace      Json      @map("dest_place")
+  departAt       DateTime  @map("depart_at") @db.Timestamptz
+  arriveAt       DateTime  @map("arrive_at") @db.Timestamptz
+  addedStops     Json      @default("[]") @map("added_stops")
+  drivenPolyline String?   @map("driven_polyline")
+  seatsTotal     Int       @map("seats_total")
+  seatPriceCents Int       @map("seat_price_cents")
+  tollCents      Int       @map("toll_cents")
+  prefs          String[]
+  maxDetourMin   Int       @map("max_detour_min")
+  version        Int       @default(1)
+  status         String    @default("open")
+  startedAt      DateTime? @map("started_at") @db.Timestamptz
+  completedAt    DateTime? @map("completed_at") @db.Timestamptz
+  cancelledAt    DateTime? @map("cancelled_at") @db.Timestamptz
+  createdAt      DateTime  @map("created_at") @db.Timestamptz
+
+  driver  User    @relation(fields: [driverId], references: [id])
+  vehicle Vehicle @relation(fields: [vehicleId], references: [id])
+  route   Route   @relation(fields: [routeId], references: [id])
+
+  @@map("trips")
+}
+
+model RouteAlert {
+  id       String    @id @default(uuid()) @db.Uuid
+  userId   String    @map("user_id") @db.Uuid
+  fromId   String    @map("from_id")
+  toId     String    @map("to_id")
+  fromCity String    @map("from_city")
+  toCity   String    @map("to_city")
+  date     String
+  seats    Int
+  firedAt  DateTime? @map("fired_at") @db.Timestamptz
+
+  @@unique([userId, fromId, toId, date])
+  @@map("route_alerts")
+}
