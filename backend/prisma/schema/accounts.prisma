@@ -50,6 +50,7 @@ model User {
 
   marks    UserMark[]
   sessions Session[]
+  trips    Trip[]
 
   @@map("users")
 }
@@ -102,6 +103,8 @@ model Vehicle {
   seats     Int
   removedAt DateTime? @map("removed_at") @db.Timestamptz
   createdAt DateTime  @map("created_at") @db.Timestamptz
+
+  trips Trip[]
 
   @@map("vehicles")
 }
