@@ -2,18 +2,13 @@
 
 -- One row for each distinct route, shared by all its trips and never changed: legs are ranges of its metres.
 CREATE TABLE routes (
-  id           integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  fingerprint  text NOT NULL UNIQUE,
-  choice       integer NOT NULL,
-  name         text NOT NULL,
-  polyline     text NOT NULL,
-  distance_m   integer NOT NULL,
-  duration_min integer NOT NULL,
-  -- The origin, the driver's stops and the destination.
-  places       jsonb NOT NULL,
-  ferries      jsonb NOT NULL,
+  id          integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  fingerprint text NOT NULL UNIQUE,
+  distance_m  integer NOT NULL,
+  -- The route as the planner gave it.
+  plan        json NOT NULL,
   -- Every place where the car can call, in driving order: [place id, metres, minutes, detour minutes, metres off the route].
-  calls        jsonb NOT NULL
+  calls       json NOT NULL
 );
 
 CREATE TABLE series (
@@ -46,12 +41,12 @@ CREATE TABLE trips (
   route_id         integer NOT NULL REFERENCES routes,
   series_id        uuid REFERENCES series,
   series_date      text,
-  origin_place     jsonb NOT NULL,
-  dest_place       jsonb NOT NULL,
+  origin_id        text NOT NULL,
+  dest_id          text NOT NULL,
   depart_at        timestamptz NOT NULL,
   -- This ETA, the added stops and the driven line follow the confirmed bookings. The line is null with no added stop.
   arrive_at        timestamptz NOT NULL,
-  added_stops      jsonb NOT NULL DEFAULT '[]',
+  added_place_ids  text[] NOT NULL DEFAULT '{}',
   driven_polyline  text,
   seats_total      integer NOT NULL CHECK (seats_total BETWEEN 1 AND 7),
   seat_price_cents integer NOT NULL CHECK (seat_price_cents > 0),
@@ -67,6 +62,7 @@ CREATE TABLE trips (
   created_at       timestamptz NOT NULL
 );
 CREATE INDEX trips_driver ON trips (driver_id, depart_at);
+CREATE INDEX trips_offered ON trips (id) WHERE status IN ('open', 'full');
 CREATE UNIQUE INDEX trips_series ON trips (series_id, series_date) WHERE series_id IS NOT NULL;
 
 CREATE TABLE route_alerts (
@@ -74,8 +70,6 @@ CREATE TABLE route_alerts (
   user_id   uuid NOT NULL REFERENCES users,
   from_id   text NOT NULL,
   to_id     text NOT NULL,
-  from_city text NOT NULL,
-  to_city   text NOT NULL,
   date      text NOT NULL,
   seats     integer NOT NULL,
   fired_at  timestamptz,

@@ -3,14 +3,9 @@
 model Route {
   id          Int    @id @default(autoincrement())
   fingerprint String @unique
-  choice      Int
-  name        String
-  polyline    String
   distanceM   Int    @map("distance_m")
-  durationMin Int    @map("duration_min")
-  places      Json
-  ferries     Json
-  calls       Json
+  plan        Json   @db.Json
+  calls       Json   @db.Json
 
   trips  Trip[]
   series Series[]
@@ -48,11 +43,11 @@ model Trip {
   routeId        Int       @map("route_id")
   seriesId       String?   @map("series_id") @db.Uuid
   seriesDate     String?   @map("series_date")
-  originPlace    Json      @map("origin_place")
-  destPlace      Json      @map("dest_place")
+  originId       String    @map("origin_id")
+  destId         String    @map("dest_id")
   departAt       DateTime  @map("depart_at") @db.Timestamptz
   arriveAt       DateTime  @map("arrive_at") @db.Timestamptz
-  addedStops     Json      @default("[]") @map("added_stops")
+  addedPlaceIds  String[]  @default([]) @map("added_place_ids")
   drivenPolyline String?   @map("driven_polyline")
   seatsTotal     Int       @map("seats_total")
   seatPriceCents Int       @map("seat_price_cents")
@@ -78,8 +73,6 @@ model RouteAlert {
   userId   String    @map("user_id") @db.Uuid
   fromId   String    @map("from_id")
   toId     String    @map("to_id")
-  fromCity String    @map("from_city")
-  toCity   String    @map("to_city")
   date     String
   seats    Int
   firedAt  DateTime? @map("fired_at") @db.Timestamptz

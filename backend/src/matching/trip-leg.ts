@@ -1,8 +1,8 @@
 // One passenger's part of a trip, as quotes, holds and bookings need it.
-import type { Place } from '@carpool/domain/contracts/place-contract';
+import type { GeoPlace } from '../geo/geo-types';
 
 export interface LegEnd {
-  place: Place;
+  place: GeoPlace;
   /** Along the route as published. A seat is held from the pickup's metre up to the drop-off's. */
   metres: number;
   at: Date;
@@ -16,8 +16,8 @@ export interface Leg {
   driverId: string;
   seatsTotal: number;
   departAt: Date;
-  originPlace: Place;
-  destPlace: Place;
+  originPlace: GeoPlace;
+  destPlace: GeoPlace;
   routeMetres: number;
   fullSeatPriceCents: number;
   tollCents: number;

@@ -2,11 +2,10 @@
 import * as z from 'zod';
 import { byId, defineContract } from './contract';
 import { centsField, dateField, idField, prefsField, timeField } from './fields';
-import { placeIdField, placeSchema } from './place-contract';
+import { ferrySchema, MAX_STOPS, placeIdField, placeSchema, viaField } from './place-contract';
 import { personSchema } from './user-contract';
 import { MAX_SEATS } from './vehicle-contract';
 
-export const MAX_STOPS = 5;
 export const DEFAULT_DETOUR_MIN = 15;
 export const MAX_DETOUR_MIN = 60;
 /** How far ahead a trip can be published, and a series can end. */
@@ -56,9 +55,10 @@ export const tripSchema = z.object({
   distanceKm: z.number(),
   durationMin: z.int(),
   polyline: z.string(),
-  routeChoice: z.int(),
-  /** The main highway, such as "A-20". */
-  routeName: z.string(),
+  /** The route choice, such as "A-20". */
+  via: z.string(),
+  /** Show each before booking, with its `perPersonCents`. */
+  ferries: z.array(ferrySchema),
   /** The driver's estimate of tolls and the car's ferry fares. It is shared through the seat price. */
   tollCents: z.int(),
   maxDetourMin: z.int(),
@@ -74,8 +74,8 @@ export const offerSchema = z.object({
   originId: placeIdField,
   destId: placeIdField,
   stopIds: z.array(placeIdField).max(MAX_STOPS).default([]),
-  /** Which of the routes that `/directions` offers, from 0. */
-  routeChoice: z.int().min(0).default(0),
+  /** One of the choices of `/directions`; the best when left out. */
+  via: viaField.optional(),
   time: timeField,
   seatsTotal: z.int().min(1).max(MAX_SEATS),
   /** Refused outside the range of `/directions`: `price_out_of_range`, with `minCents` and `maxCents` in `details`. */

@@ -17,7 +17,7 @@ export const priceOutOfRange = (minCents: number, maxCents: number): Refusal =>
     { minCents, maxCents },
   );
 
-export const samePlace = (field: string): Refusal =>
+export const repeatedPlace = (field: string): Refusal =>
   invalidField('same_place', field, {
     en: 'Choose a different place: this one is already on the route.',
     fr: 'Choisissez un autre lieu : celui-ci est déjà sur le trajet.',
