@@ -44,10 +44,10 @@ CREATE TABLE trips (
   origin_id        text NOT NULL,
   dest_id          text NOT NULL,
   depart_at        timestamptz NOT NULL,
-  -- This ETA, the added stops and the driven line follow the confirmed bookings. The line is null with no added stop.
+  -- This ETA, the added stops and the driven plan follow the confirmed bookings. The plan is null with no added stop.
   arrive_at        timestamptz NOT NULL,
   added_place_ids  text[] NOT NULL DEFAULT '{}',
-  driven_polyline  text,
+  driven_plan      json,
   seats_total      integer NOT NULL CHECK (seats_total BETWEEN 1 AND 7),
   seat_price_cents integer NOT NULL CHECK (seat_price_cents > 0),
   toll_cents       integer NOT NULL,

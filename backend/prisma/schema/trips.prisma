@@ -48,7 +48,7 @@ model Trip {
   departAt       DateTime  @map("depart_at") @db.Timestamptz
   arriveAt       DateTime  @map("arrive_at") @db.Timestamptz
   addedPlaceIds  String[]  @default([]) @map("added_place_ids")
-  drivenPolyline String?   @map("driven_polyline")
+  drivenPlan     Json?     @map("driven_plan") @db.Json
   seatsTotal     Int       @map("seats_total")
   seatPriceCents Int       @map("seat_price_cents")
   tollCents      Int       @map("toll_cents")
