@@ -1,0 +1,54 @@
+// Draws a query's data, or why there is none yet: loading, offline, or failed with a retry.
+import { NavigationContext } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useI18n } from '@/src/i18n/i18n';
+import { describeError, hasCode } from '@/src/utils/api-error';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Spinner } from './spinner';
+
+type Query<Data> = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+  data: Data | undefined;
+  refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+};
+
+interface QueryStateProps<Data> {
+  query: Query<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactElement {
+  const { t } = useI18n();
+  const { data, error, isPaused, isFetching, refetch } = query;
+  const navigation = use(NavigationContext);
+  // Tabs and the pages under the top one stay mounted, so coming back must read again.
+  useEffect(
+    () => navigation?.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  if (data !== undefined) return <>{children(data)}</>;
+  if (isPaused)
+    return <EmptyState icon={WifiOff} tone="grey" title={t('common.offline')} message={t('common.offlineHint')} />;
+  if (!error || isFetching) {
+    return (
+      <View className="grow items-center justify-center py-12">
+        <Spinner large />
+      </View>
+    );
+  }
+  return (
+    <EmptyState
+      icon={hasCode(error, 'offline') ? WifiOff : CircleAlert}
+      tone="red"
+      title={t('common.loadFailed')}
+      message={describeError(error)}
+    >
+      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch({ cancelRefetch: false })} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,5 @@
+// The app's entry.
+import { registerRootComponent } from 'expo';
+import { App } from './src/app';
+
+registerRootComponent(App);

@@ -1,0 +1,46 @@
+// The cache of server data, keyed by contract: `[path, input]`.
+import type { Contract, ReplyOf, RequestOf } from '@carpool/domain/contracts/contract';
+import { DAY_MS } from '@carpool/domain/utils/duration';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { onSignOut } from '../store/session-store';
+import { hasCode, isRefusal } from '../utils/api-error';
+import { call } from './client';
+
+/** Under the 24 days that a timer can count. */
+export const CACHE_MAX_AGE_MS = 14 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: CACHE_MAX_AGE_MS,
+      retry: (failures, error) => failures < 1 && !isRefusal(error) && !hasCode(error, 'timeout'),
+    },
+    // A write made offline fails at once. Paused, it would fire later by itself.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+onSignOut(() => queryClient.clear());
+
+export interface ContractQuery<Data> {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal }) => Promise<Data>;
+}
+
+/** Options for `useQuery`. Add `...TRANSIENT` to what is useless offline. */
+export function queryOf<C extends Contract>(contract: C, input: RequestOf<C>): ContractQuery<ReplyOf<C>> {
+  return { queryKey: [contract.path, input], queryFn: ({ signal }) => call(contract, input, { signal }) };
+}
+
+/** Keeps a query (suggestions, quotes, search results) out of the device's storage. */
+export const TRANSIENT = { gcTime: 60_000, meta: { transient: true } };
+
+/** Puts what a write returned where the matching read will find it. */
+export function setCached<C extends Contract>(contract: C, input: RequestOf<C>, data: ReplyOf<C>): void {
+  queryClient.setQueryData(queryOf(contract, input).queryKey, data);
+}
+
+/** Reads again whatever is on screen from these contracts, for any input. */
+export async function invalidate(...contracts: Contract[]): Promise<void> {
+  await Promise.all(contracts.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+}

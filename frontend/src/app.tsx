@@ -1,0 +1,37 @@
+// The app's root: providers, a phone-wide column, and the layers that float above every page.
+import './global.css';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Toasts } from '@/components/toast';
+import { persistOptions } from './api/offline-cache';
+import { queryClient } from './api/queries';
+import { Gate } from './router/gate';
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        {/* What was saved is shown at once, and read again however fresh it looks. */}
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={() => void queryClient.invalidateQueries()}
+        >
+          <StatusBar style="auto" />
+          <View role="main" className="flex-1 items-center bg-grey-tint">
+            <View className="w-full max-w-phone flex-1 overflow-hidden bg-page">
+              <Gate />
+              <Toasts />
+            </View>
+            <ConfirmDialog />
+          </View>
+        </PersistQueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+// English texts of sign-in and the profile.
+
+export const account = {};

@@ -1,0 +1,3 @@
+// English texts of checkout, bookings and the Trips tab.
+
+export const booking = {};

@@ -1,0 +1,3 @@
+// English texts of the Inbox and threads.
+
+export const chat = {};

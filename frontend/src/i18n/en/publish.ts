@@ -1,0 +1,3 @@
+// English texts of publishing trips.
+
+export const publish = {};

@@ -1,0 +1,3 @@
+// English texts of Live trip, contacts and reviews.
+
+export const safety = {};

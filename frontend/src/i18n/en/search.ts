@@ -1,0 +1,3 @@
+// English texts of Search and Trip detail.
+
+export const search = {};

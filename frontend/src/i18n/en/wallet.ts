@@ -1,0 +1,3 @@
+// English texts of cards, receipts, Rewards and Earnings.
+
+export const wallet = {};

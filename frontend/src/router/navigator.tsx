@@ -1,0 +1,41 @@
+// The five tabs, under a stack of every other page.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColours } from '../hooks/use-colours';
+import { linking } from './linking';
+import { navigationRef } from './navigation';
+import { STACK_PAGES, TAB_PAGES } from './pages';
+import type { TabParams } from './routes';
+import { TAB_ICONS, TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TAB_ICONS).map((name) => (
+        <Tab.Screen key={name} name={name} component={(TAB_PAGES[name as keyof TabParams] ?? View) as ComponentType} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const colours = useColours();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.page, card: colours.card } };
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      {/* Without `flex`, a card on the web grows with its content and nothing scrolls. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(STACK_PAGES).map(([name, page]) => (
+          <Stack.Screen key={name} name={name} component={page as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

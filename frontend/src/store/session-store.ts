@@ -1,0 +1,29 @@
+// Who is signed in on this device, with their tokens. It is read from secure storage before the first render.
+import type { Tokens } from '@carpool/domain/contracts/auth-contract';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { tokenStorage } from '../ports/token-storage';
+
+export interface Session extends Tokens {
+  userId: string;
+}
+
+export const useSessionStore = create(
+  persist<{ session: Session | null }>(() => ({ session: null }), {
+    name: 'session',
+    storage: createJSONStorage(() => tokenStorage),
+  }),
+);
+
+export const currentSession = (): Session | null => useSessionStore.getState().session;
+
+export function setSession(session: Session | null): void {
+  useSessionStore.setState({ session });
+}
+
+/** Runs whenever a user's session ends, by choice or not: the place to erase what the device keeps for them. */
+export function onSignOut(forget: () => void): void {
+  useSessionStore.subscribe(({ session }, previous) => {
+    if (previous.session && previous.session.userId !== session?.userId) forget();
+  });
+}

@@ -1,0 +1,30 @@
+// Turns the theme's tokens into classes. Tailwind's own palette is left out, since it can't follow the dark theme.
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { COLOURS, type Palette } from './config/theme';
+
+const toVariables = (palette: Palette): Record<string, string> =>
+  Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour]));
+
+export default {
+  content: ['./components/**/*.{ts,tsx}', './src/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no typings
+  presets: [require('nativewind/preset') as Config],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      white: '#FFFFFF',
+      black: '#000000',
+      ...Object.fromEntries(Object.keys(COLOURS.light).map((name) => [name, `var(--${name})`])),
+    },
+    extend: { maxWidth: { phone: '480px' } },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': toVariables(COLOURS.light),
+        '@media (prefers-color-scheme: dark)': { ':root': toVariables(COLOURS.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
