@@ -1,0 +1,240 @@
+// A booking, what each side may do with it, and the lists behind Trips and Driver trip.
+import * as z from 'zod';
+import { byId, defineContract } from './contract';
+import { centsField, idField, instantField, textField } from './fields';
+import { pageSizeField } from './payment-contract';
+import { placeSchema } from './place-contract';
+import { ROLES, personSchema } from './user-contract';
+
+const bookingStatusSchema = z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'refunded']);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+const endingSchema = z.enum([
+  'declined',
+  'expired',
+  'capture_failed',
+  'withdrawn',
+  'free_cancellation',
+  'late_cancellation',
+  'cancelled_by_driver',
+  'refunded_by_support',
+]);
+/** Why a booking ended without a ride. */
+export type Ending = z.infer<typeof endingSchema>;
+
+/** `dispute` goes to the no-show route, `confirm_ride` to the took-place route, the others to their own. */
+const bookingActionSchema = z.enum([
+  'accept',
+  'decline',
+  'cancel',
+  'review',
+  'report_no_show',
+  'dispute',
+  'confirm_ride',
+]);
+export type BookingAction = z.infer<typeof bookingActionSchema>;
+
+const tripActionSchema = z.enum(['start', 'complete', 'cancel']);
+export type TripAction = z.infer<typeof tripActionSchema>;
+
+/** A driver's earning is `booked` until the ride ends, `upcoming` for 24 h, then `due`; support may keep it `held`. */
+const earningStateSchema = z.enum(['booked', 'upcoming', 'held', 'due']);
+export type EarningState = z.infer<typeof earningStateSchema>;
+
+export const priceSchema = z.object({
+  subtotalCents: z.int(),
+  feeCents: z.int(),
+  discountCents: z.int(),
+  totalCents: z.int(),
+});
+
+/** Times are at the offset of the place that they concern; the rest at the pickup's. */
+export const bookingSchema = priceSchema.extend({
+  id: z.uuid(),
+  tripId: z.uuid(),
+  passengerId: z.uuid(),
+  threadId: z.uuid(),
+  status: bookingStatusSchema,
+  seatNumbers: z.array(z.int()),
+  /** One seat on this leg, before the fee. */
+  seatPriceCents: z.int(),
+  /** Only the passenger sees it. */
+  promoCode: z.string().nullable(),
+  refundedCents: z.int(),
+  paymentIntentId: z.string(),
+  pickupStopId: z.string(),
+  dropoffStopId: z.string(),
+  pickup: placeSchema,
+  dropoff: placeSchema,
+  /** The current estimates, which other pickups can move. */
+  pickupAt: z.string(),
+  dropoffAt: z.string(),
+  /** An unanswered request is declined at this time. */
+  answerBy: z.string(),
+  createdAt: z.string(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+const tripSummarySchema = z.object({
+  id: z.uuid(),
+  status: z.enum(['open', 'full', 'started', 'completed', 'cancelled']),
+  originPlace: placeSchema,
+  destPlace: placeSchema,
+  departAt: z.string(),
+  arriveAt: z.string(),
+});
+export type TripSummary = z.infer<typeof tripSummarySchema>;
+
+/** What cancelling now would do, to show before the user confirms. */
+const cancellationSchema = z.object({
+  /** `release`: a request, never charged. `full`: everything comes back. `late`: part of it. */
+  kind: z.enum(['release', 'full', 'late']),
+  refundCents: z.int(),
+  /** The passenger's free-cancellation deadline, which may have passed. */
+  freeUntil: z.string(),
+  /** Other pickups moved the passenger's time enough that cancelling is free whatever the deadline. */
+  pickupMoved: z.boolean(),
+  /** The viewer is the driver, and would get a strike. */
+  strike: z.boolean(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+export const bookingDetailSchema = bookingSchema.extend({
+  /** The viewer's side. */
+  role: z.enum(ROLES),
+  /** What the viewer may do now. */
+  actions: z.array(bookingActionSchema),
+  /** Set when `actions` has `cancel`. */
+  cancellation: cancellationSchema.nullable(),
+  ending: endingSchema.nullable(),
+  /** The reason typed with a cancellation or decline. After a failed capture, the bank's, for the passenger alone. */
+  endingReason: z.string().nullable(),
+  /** Who has been reported as never having come. */
+  absent: z.array(z.enum(ROLES)),
+  completedAt: z.string().nullable(),
+  trip: tripSummarySchema,
+  driver: personSchema,
+  passenger: personSchema,
+  /** The plate is null unless the booking is confirmed or completed. */
+  vehicle: z.object({ make: z.string(), model: z.string(), colour: z.string(), plate: z.string().nullable() }),
+  /** Driving minutes that this pickup and drop-off add to the route as published. */
+  detourMin: z.int(),
+  /** What the driver earns from it; for a request, what accepting would earn. */
+  earningCents: z.int(),
+  earningState: earningStateSchema.nullable(),
+});
+export type BookingDetail = z.infer<typeof bookingDetailSchema>;
+
+export const reasonField = textField(300);
+
+export const getBookingContract = defineContract({
+  method: 'GET',
+  path: '/bookings/:id',
+  summary: 'A booking, for its passenger or driver',
+  input: byId,
+  output: bookingDetailSchema,
+});
+
+/** If the card can't be charged, the booking is declined and the reply is a 402 `payment_declined`. */
+export const acceptBookingContract = defineContract({
+  method: 'POST',
+  path: '/bookings/:id/accept',
+  summary: 'Accept a request and capture its payment',
+  input: byId,
+  output: bookingDetailSchema,
+});
+
+export const declineBookingContract = defineContract({
+  method: 'POST',
+  path: '/bookings/:id/decline',
+  summary: 'Decline a request and release its authorisation',
+  input: byId.extend({ reason: reasonField.optional() }),
+  output: bookingDetailSchema,
+});
+
+export const cancelBookingContract = defineContract({
+  method: 'POST',
+  path: '/bookings/:id/cancel',
+  summary: 'Withdraw a request, cancel a booking or, as the driver, drop a passenger',
+  input: byId.extend({
+    reason: reasonField.optional(),
+    /** The refund that was shown. If it differs, nothing happens and the reply is a 409 `refund_changed`. */
+    expectedRefundCents: centsField.optional(),
+  }),
+  output: bookingDetailSchema,
+});
+
+export const reportNoShowContract = defineContract({
+  method: 'POST',
+  path: '/bookings/:id/no-show',
+  summary: 'Report that the other side never came or, as a passenger who was reported, dispute it',
+  input: byId.extend({ note: textField(1000).default('') }),
+  output: bookingDetailSchema,
+});
+
+export const confirmRideContract = defineContract({
+  method: 'POST',
+  path: '/bookings/:id/took-place',
+  summary: 'Say whether a ride took place, after a trip that was never started; a no is a no-show report',
+  input: byId.extend({ tookPlace: z.boolean() }),
+  output: bookingDetailSchema,
+});
+
+/** The `nextCursor` of a list that is ordered by time. */
+export const timeCursorField = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([instantField, idField]))
+  .transform(([at, id]) => ({ at: new Date(at), id }));
+export type TimeCursor = z.output<typeof timeCursorField>;
+
+/** Upcoming is everything still live or under way, soonest first. Past is the rest, latest first. */
+const tripListSchema = z.object({
+  when: z.enum(['upcoming', 'past']).default('upcoming'),
+  limit: pageSizeField,
+  cursor: timeCursorField.optional(),
+});
+export type TripList = z.infer<typeof tripListSchema>;
+
+export const listMyBookingsContract = defineContract({
+  method: 'GET',
+  path: '/me/bookings',
+  summary: 'The user’s bookings as a passenger',
+  input: tripListSchema,
+  output: z.object({ bookings: z.array(bookingDetailSchema), nextCursor: z.string().nullable() }),
+});
+
+const drivenTripSchema = tripSummarySchema.extend({
+  seriesId: z.uuid().nullable(),
+  seatsTotal: z.int(),
+  seatPriceCents: z.int(),
+  /** Seats that a confirmed or completed booking has on any leg. */
+  seatsBooked: z.int(),
+  /** Requests that wait for an answer. */
+  requestCount: z.int(),
+  earningCents: z.int(),
+  /** What the driver may do now. */
+  actions: z.array(tripActionSchema),
+  /** When Start and Complete open, to explain a disabled button. At the origin's offset. */
+  startFrom: z.string(),
+  completeFrom: z.string(),
+  /** Cancelling the trip would give a strike, since it has confirmed passengers. */
+  cancelStrike: z.boolean(),
+});
+export type DrivenTrip = z.infer<typeof drivenTripSchema>;
+
+export const listMyTripsContract = defineContract({
+  method: 'GET',
+  path: '/me/trips',
+  summary: 'The user’s trips as a driver',
+  input: tripListSchema,
+  output: z.object({ trips: z.array(drivenTripSchema), nextCursor: z.string().nullable() }),
+});
+
+export const listTripBookingsContract = defineContract({
+  method: 'GET',
+  path: '/trips/:id/bookings',
+  summary: 'For its driver, a trip with its bookings: requests first, then those riding by pickup time, then the rest',
+  input: byId,
+  output: z.object({ trip: drivenTripSchema, bookings: z.array(bookingDetailSchema) }),
+});
