@@ -52,6 +52,9 @@ model User {
   sessions Session[]
   trips    Trip[]
 
+  bookings       Booking[] @relation("passenger")
+  drivenBookings Booking[] @relation("driver")
+
   @@map("users")
 }
 

@@ -1,3 +1,5 @@
+// Holds, seat claims and bookings.
+
 model Hold {
   id             String   @id @db.Uuid
   tripId         String   @map("trip_id") @db.Uuid
@@ -61,7 +63,10 @@ model Booking {
   rideInDoubt      Boolean   @default(false) @map("ride_in_doubt")
   createdAt        DateTime  @map("created_at") @db.Timestamptz
 
-  entries LedgerEntry[]
+  trip      Trip          @relation(fields: [tripId], references: [id])
+  passenger User          @relation("passenger", fields: [passengerId], references: [id])
+  driver    User          @relation("driver", fields: [driverId], references: [id])
+  entries   LedgerEntry[]
 
   @@map("bookings")
 }

@@ -1,3 +1,5 @@
+// Promos, payment steps, the ledger, payouts, saved cards, and the sandbox processor's own records.
+
 model Promo {
   code             String    @id
   kind             String

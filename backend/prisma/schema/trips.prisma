@@ -65,6 +65,8 @@ model Trip {
   vehicle Vehicle @relation(fields: [vehicleId], references: [id])
   route   Route   @relation(fields: [routeId], references: [id])
 
+  bookings Booking[]
+
   @@map("trips")
 }
 

@@ -4,6 +4,7 @@ import { byId, defineContract } from './contract';
 import { centsField, idField, instantField, textField } from './fields';
 import { pageSizeField } from './payment-contract';
 import { placeSchema } from './place-contract';
+import { tripSchema } from './trip-contract';
 import { ROLES, personSchema } from './user-contract';
 
 const bookingStatusSchema = z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'refunded']);
@@ -75,13 +76,13 @@ export const bookingSchema = priceSchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-const tripSummarySchema = z.object({
-  id: z.uuid(),
-  status: z.enum(['open', 'full', 'started', 'completed', 'cancelled']),
-  originPlace: placeSchema,
-  destPlace: placeSchema,
-  departAt: z.string(),
-  arriveAt: z.string(),
+const tripSummarySchema = tripSchema.pick({
+  id: true,
+  status: true,
+  originPlace: true,
+  destPlace: true,
+  departAt: true,
+  arriveAt: true,
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
@@ -116,7 +117,7 @@ export const bookingDetailSchema = bookingSchema.extend({
   driver: personSchema,
   passenger: personSchema,
   /** The plate is null unless the booking is confirmed or completed. */
-  vehicle: z.object({ make: z.string(), model: z.string(), colour: z.string(), plate: z.string().nullable() }),
+  vehicle: tripSchema.shape.vehicle,
   /** Driving minutes that this pickup and drop-off add to the route as published. */
   detourMin: z.int(),
   /** What the driver earns from it; for a request, what accepting would earn. */
@@ -237,4 +238,28 @@ export const listTripBookingsContract = defineContract({
   summary: 'For its driver, a trip with its bookings: requests first, then those riding by pickup time, then the rest',
   input: byId,
   output: z.object({ trip: drivenTripSchema, bookings: z.array(bookingDetailSchema) }),
+});
+
+export const startTripContract = defineContract({
+  method: 'POST',
+  path: '/trips/:id/start',
+  summary: 'Start a trip, from an hour before it departs',
+  input: byId,
+  output: tripSchema,
+});
+
+export const completeTripContract = defineContract({
+  method: 'POST',
+  path: '/trips/:id/complete',
+  summary: 'Complete a started trip, once the last pickup’s time has come',
+  input: byId,
+  output: tripSchema,
+});
+
+export const cancelTripContract = defineContract({
+  method: 'POST',
+  path: '/trips/:id/cancel',
+  summary: 'Cancel a trip and refund its passengers in full',
+  input: byId.extend({ reason: reasonField.optional() }),
+  output: tripSchema,
 });
