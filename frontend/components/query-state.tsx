@@ -11,17 +11,16 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
-type Query<Data> = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
-  data: Data | undefined;
+type AnyQuery = Pick<UseQueryResult, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
   refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 };
 
-interface QueryStateProps<Data> {
-  query: Query<Data>;
-  children: (data: Data) => ReactNode;
+interface QueryStateProps<Query extends AnyQuery> {
+  query: Query;
+  children: (data: Exclude<Query['data'], undefined>) => ReactNode;
 }
 
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactElement {
+export function QueryState<Query extends AnyQuery>({ query, children }: QueryStateProps<Query>): ReactElement {
   const { t } = useI18n();
   const { data, error, isPaused, isFetching, refetch } = query;
   const navigation = use(NavigationContext);
@@ -31,7 +30,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
     [navigation, refetch],
   );
 
-  if (data !== undefined) return <>{children(data)}</>;
+  if (data !== undefined) return <>{children(data as Exclude<Query['data'], undefined>)}</>;
   if (isPaused)
     return <EmptyState icon={WifiOff} tone="grey" title={t('common.offline')} message={t('common.offlineHint')} />;
   if (!error || isFetching) {

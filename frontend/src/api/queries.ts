@@ -37,7 +37,7 @@ export const TRANSIENT = { gcTime: 60_000, meta: { transient: true } };
 
 /** Puts what a write returned where the matching read will find it. */
 export function setCached<C extends Contract>(contract: C, input: RequestOf<C>, data: ReplyOf<C>): void {
-  queryClient.setQueryData(queryOf(contract, input).queryKey, data);
+  queryClient.setQueryData<unknown>(queryOf(contract, input).queryKey, data);
 }
 
 /** Reads again whatever is on screen from these contracts, for any input. */
