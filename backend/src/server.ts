@@ -1,0 +1,48 @@
+// Starts the whole server: database, start-up steps, timers, sockets and HTTP.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { seedDemoData } from '../prisma/demo-data';
+import type { AppContext } from './config/context';
+import { StartupError, type Settings } from './config/settings';
+import { openApp, type OpenApp } from './open-app';
+import { openGateway } from './realtime/gateway';
+import { createHttpApp } from './router/http-app';
+
+/** Longer than a proxy's usual 60 s, so that it never reuses a connection that we are closing. */
+const KEEP_ALIVE_MS = 65_000;
+const DRAIN_MS = 10_000;
+
+/** Run in this order before the server listens. */
+const STARTUP_STEPS: ((app: AppContext) => unknown)[] = [
+  // One step a line.
+  openGateway,
+];
+
+async function listen(app: AppContext): Promise<void> {
+  const { settings, realtime } = app;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createHttpApp(app));
+  realtime.io.attach(server);
+  await once(server.listen(settings.PORT, settings.HOST), 'listening').catch((error: Error) => {
+    throw new StartupError(`Check PORT and HOST: ${error.message}`);
+  });
+  settings.PORT = (server.address() as AddressInfo).port;
+  app.onStop(async () => {
+    // Requests in flight finish; a connection is closed as soon as it falls idle.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+    const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await realtime.io.close();
+    clearInterval(idleTimer);
+    clearTimeout(drainTimer);
+  });
+}
+
+export function serve(settings: Settings): Promise<OpenApp> {
+  return openApp(settings, async (app, sweep) => {
+    for (const step of STARTUP_STEPS) await step(app);
+    if (settings.mode === 'sandbox' && settings.DEMO_DATA) await seedDemoData(app);
+    sweep.start();
+    app.onStop(() => sweep.stop());
+    await listen(app);
+  });
+}
