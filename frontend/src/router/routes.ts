@@ -15,10 +15,11 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  Results: { from: string; to: string; date: string; seats: string };
-  TripDetail: ById & { pickupId?: string; dropoffId?: string; seats?: string };
+  Results: { from: string; to: string; date: string; seats: string; time?: string };
+  TripDetail: ById & { from?: string; to?: string; pickupId?: string; seats?: string };
   RouteAlerts: undefined;
   EditTrip: ById;
+  Republish: ById & { way: 'again' | 'return' };
   Series: ById;
 
   Checkout: { tripId: string; pickupId: string; dropoffId: string; seatNumbers: string };
@@ -57,6 +58,7 @@ export const PATHS: PathConfigMap<StackParams> = {
   TripDetail: 'trip/:id',
   RouteAlerts: 'alerts',
   EditTrip: 'trip/:id/edit',
+  Republish: 'trip/:id/publish/:way',
   Series: 'series/:id',
 
   Checkout: 'trip/:tripId/checkout',

@@ -1,0 +1,25 @@
+// Trips: reading, publishing and editing them.
+import type { ReplyOf } from '@carpool/domain/contracts/contract';
+import {
+  editTripContract,
+  getTripContract,
+  publishTripContract,
+  type Repeat,
+  type Trip,
+  type TripDraft,
+} from '@carpool/domain/contracts/trip-contract';
+import { call } from './client';
+import { queryOf, setCached, type ContractQuery } from './queries';
+
+export const tripQuery = (id: string): ContractQuery<Trip> => queryOf(getTripContract, { id });
+
+export function publishTrip(
+  draft: TripDraft & { repeat?: Repeat },
+  idempotencyKey: string,
+): Promise<ReplyOf<typeof publishTripContract>> {
+  return call(publishTripContract, draft, { idempotencyKey });
+}
+
+export async function editTrip(id: string, draft: TripDraft): Promise<void> {
+  setCached(getTripContract, { id }, await call(editTripContract, { ...draft, id }));
+}
