@@ -1,0 +1,63 @@
+// Canada's road lines, corrected.
+import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import { densifyPath, isInBox, toLatLng } from '../../src/geo/geometry';
+import { PROVINCES } from '../../src/geo/provinces';
+import { readInput, type RoadType } from './input-files';
+import { readShapes, type Shape } from './natural-earth';
+
+export interface Road {
+  province: string;
+  /** Such as "A-20" or "ON-401"; empty for a road with no number. */
+  highway: string;
+  type: RoadType;
+}
+
+export interface RoadLine {
+  road: Road;
+  path: LatLng[];
+}
+
+/** Lines get a point at least this often, so that anything can be joined to a road at its nearest point. */
+export const STEP_M = 400;
+
+function nameHighway(province: string, number: string | null | undefined): string {
+  if (!number || number === 'QEW') return number ?? '';
+  const isAutoroute = province === 'QC' && (Number(number) < 100 || Number(number) >= 400);
+  return `${isAutoroute ? 'A' : province}-${number}`;
+}
+
+function toRoad({ state, number, type, divided }: Shape['properties']): Road {
+  const province = PROVINCES.find(({ names }) => names.includes(state ?? ''))!.code;
+  const highway = nameHighway(province, number);
+  if (type === 'Tollway') return { province, highway, type: 'Freeway' };
+  return { province, highway, type: type === 'Primary' && divided === 'Divided' ? 'Divided' : (type as RoadType) };
+}
+
+/** What is left of a line once some of its points are cut out. */
+function cutLine({ road, path }: RoadLine, isCut: (point: LatLng) => boolean): RoadLine[] {
+  const pieces: LatLng[][] = [[]];
+  for (const point of path) {
+    if (!isCut(point)) pieces.at(-1)!.push(point);
+    else if (pieces.at(-1)!.length > 0) pieces.push([]);
+  }
+  return pieces.filter((piece) => piece.length > 1).map((piece) => ({ road, path: piece }));
+}
+
+export async function readRoads(folder: string): Promise<RoadLine[]> {
+  const { remove, add } = readInput('road-corrections');
+  const shapes = await readShapes(folder, 'cultural/ne_10m_roads_north_america');
+  const kept = shapes
+    .filter(({ properties: { country, type } }) => country === 'Canada' && type !== 'Winter' && type !== 'Ferry')
+    .flatMap(({ properties, parts }) =>
+      parts.flat().map((path) => ({ road: toRoad(properties), path: densifyPath(path, STEP_M) })),
+    )
+    .flatMap((line) => {
+      const cuts = remove.filter(({ highway }) => highway === undefined || highway === line.road.highway);
+      return cutLine(line, (point) => cuts.some(({ box }) => isInBox(point, box)));
+    });
+  const added = add.map(({ province, highway, type, path }) => ({
+    road: { province, highway, type },
+    path: densifyPath(path.map(toLatLng), STEP_M),
+  }));
+  return [...kept, ...added];
+}
