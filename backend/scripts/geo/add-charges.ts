@@ -25,7 +25,10 @@ export function markTolls(vertices: Vertex[], roads: PointIndex<Vertex>): void {
   for (const { id, highway, gate } of readGeoFile('inputs/tolls')) {
     const isTolled = ({ road }: Link): boolean => road !== undefined && (!highway || road.highway === highway);
     const links = gate
-      ? roads.findNearest(toLatLng(gate), MAX_GATE_GAP_M, (vertex) => vertex.links.some(isTolled))?.links.filter(isTolled).slice(0, 1)
+      ? roads
+          .findNearest(toLatLng(gate), MAX_GATE_GAP_M, (vertex) => vertex.links.some(isTolled))
+          ?.links.filter(isTolled)
+          .slice(0, 1)
       : vertices.flatMap((vertex) => vertex.links.filter(isTolled));
     if (!links?.length) throw new Error(`The toll ${id} is on no road.`);
     for (const link of links) link.charge = id;

@@ -21,7 +21,7 @@ export function contractMesh(places: Vertex[]): GeoFiles['built/roads'] {
     for (const first of start.links) {
       if (walked.has(first)) continue;
       const chain = [start];
-      for (let link: Link | undefined = first; link; ) {
+      for (let link: Link | undefined = first; link;) {
         walked.add(link);
         const next = crossLink(link, chain.at(-1)!);
         chain.push(next);
@@ -32,7 +32,15 @@ export function contractMesh(places: Vertex[]): GeoFiles['built/roads'] {
       const path = simplifyPath(chain, TOLERANCE_M);
       const metres = Number(measureAlongM(path).at(-1)!.toFixed(1));
       const minutes = Number(((metres / 1000 / first.kmh) * 60).toFixed(3));
-      edges.push([from, nodes.get(end)!, metres, minutes, first.road?.highway ?? '', first.charge ?? '', encodePath(path)]);
+      edges.push([
+        from,
+        nodes.get(end)!,
+        metres,
+        minutes,
+        first.road?.highway ?? '',
+        first.charge ?? '',
+        encodePath(path),
+      ]);
     }
   }
   return { nodes: encodePath([...nodes.keys()]), edges };

@@ -23,7 +23,10 @@ const MIN_SPACING_M = 600;
 function createPoint(town: PlaceRecord, slug: string, name: Name, vertex: Vertex): Placed {
   const { placeId: cityId, province, timeZone } = town;
   const { lat, lng } = vertex;
-  return { record: { placeId: `${cityId}.${slug}`, name, kind: 'meeting', lat, lng, province, timeZone, cityId }, vertex };
+  return {
+    record: { placeId: `${cityId}.${slug}`, name, kind: 'meeting', lat, lng, province, timeZone, cityId },
+    vertex,
+  };
 }
 
 export function placeListedPoints(towns: PlaceRecord[], roads: PointIndex<Vertex>): Placed[] {

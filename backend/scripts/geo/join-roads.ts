@@ -41,7 +41,9 @@ function linkLines(lines: RoadLine[], findKmh: SpeedRule): Vertex[] {
   };
   const segments = lines.flatMap(({ road, path }) => {
     const chain = path.map(shareVertex);
-    return chain.slice(1).map((b, i): Segment => ({ ...interpolate(chain[i]!, b, 0.5), road, a: chain[i]!, b, crossings: [] }));
+    return chain
+      .slice(1)
+      .map((b, i): Segment => ({ ...interpolate(chain[i]!, b, 0.5), road, a: chain[i]!, b, crossings: [] }));
   });
 
   const index = new PointIndex(segments);

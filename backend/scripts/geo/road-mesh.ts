@@ -44,7 +44,8 @@ export function measureReach(
     const vertex = queue.pop()!;
     if (reach.has(vertex)) continue;
     reach.set(vertex, metres);
-    for (const link of vertex.links.filter(follows)) queue.push(crossLink(link, vertex), metres + measureM(...link.ends));
+    for (const link of vertex.links.filter(follows))
+      queue.push(crossLink(link, vertex), metres + measureM(...link.ends));
   }
   return reach;
 }

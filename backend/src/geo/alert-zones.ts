@@ -23,7 +23,10 @@ const METROPOLISES = PLACES.filter(({ population }) => population >= MIN_METROPO
 export function isInBuiltUpArea(stops: readonly GeoPlace[], position: LatLng): boolean {
   const around = METROPOLISES.filter((city) => isWithin(city, position));
   return stops.some(
-    (stop) => isWithin(stop, position) || isWithin(requirePlace(stop.cityId), position) || around.some((city) => isWithin(city, stop)),
+    (stop) =>
+      isWithin(stop, position) ||
+      isWithin(requirePlace(stop.cityId), position) ||
+      around.some((city) => isWithin(city, stop)),
   );
 }
 

@@ -3,7 +3,18 @@ import type { BaseMap, LatLng } from '@carpool/domain/contracts/place-contract';
 import { LRUCache } from 'lru-cache';
 import { readGeoFile } from './geo-files';
 import type { GeoPlace } from './geo-types';
-import { clipLine, clipRing, decodePath, DEGREE_M, encodePath, isInBox, measureM, shrinkAt, simplifyPath, type Box } from './geometry';
+import {
+  clipLine,
+  clipRing,
+  decodePath,
+  DEGREE_M,
+  encodePath,
+  isInBox,
+  measureM,
+  shrinkAt,
+  simplifyPath,
+  type Box,
+} from './geometry';
 import { PLACES } from './place-catalogue';
 
 type Layer = Exclude<keyof BaseMap, 'towns'>;
@@ -28,7 +39,12 @@ const CITIES = PLACES.filter(({ kind }) => kind === 'city').sort((a, b) => b.pop
 function toShape(path: LatLng[]): Shape {
   const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { lat, lng } of path) {
-    [box[0], box[1], box[2], box[3]] = [Math.min(box[0], lng), Math.min(box[1], lat), Math.max(box[2], lng), Math.max(box[3], lat)];
+    [box[0], box[1], box[2], box[3]] = [
+      Math.min(box[0], lng),
+      Math.min(box[1], lat),
+      Math.max(box[2], lng),
+      Math.max(box[3], lat),
+    ];
   }
   return { path, box };
 }
@@ -41,7 +57,10 @@ function listShapes(layer: Layer, span: number): Shape[] {
   if (!simplified.has(key)) {
     source ??= readGeoFile('built/base-map');
     const toleranceM = (span * DEGREE_M) / DOTS_PER_SPAN;
-    simplified.set(key, source[layer].map((polyline) => toShape(simplifyPath(decodePath(polyline), toleranceM))));
+    simplified.set(
+      key,
+      source[layer].map((polyline) => toShape(simplifyPath(decodePath(polyline), toleranceM))),
+    );
   }
   return simplified.get(key)!;
 }
@@ -60,10 +79,13 @@ function draw(box: Box, span: number): BaseMap {
   const [west, south, east, north] = box;
   const listVisible = (layer: Layer): Shape[] =>
     listShapes(layer, span).filter(({ box: [w, s, e, n] }) => w <= east && e >= west && s <= north && n >= south);
-  const drawLines = (layer: Layer): string[] => listVisible(layer).flatMap(({ path }) => clipLine(path, box).map(encodePath));
+  const drawLines = (layer: Layer): string[] =>
+    listVisible(layer).flatMap(({ path }) => clipLine(path, box).map(encodePath));
   const drawRings = (layer: Layer): string[] =>
     listVisible(layer)
-      .filter(({ box: [w, s, e, n] }) => Math.max((e - w) * shrinkAt(s), n - s) >= (span * MIN_RING_DOTS) / DOTS_PER_SPAN)
+      .filter(
+        ({ box: [w, s, e, n] }) => Math.max((e - w) * shrinkAt(s), n - s) >= (span * MIN_RING_DOTS) / DOTS_PER_SPAN,
+      )
       .map(({ path }) => encodePath(clipRing(path, box)))
       .filter(Boolean);
   return {

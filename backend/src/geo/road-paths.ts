@@ -14,7 +14,7 @@ const backward = createTree();
 const plateauMin = new Float64Array(NODES.length);
 
 /** `weights` must be no less than `WEIGHTS.cost`. */
-export function findPath(start: number, goal: number, weights = WEIGHTS.cost): number[] | undefined {
+export function findPath(start: number, goal: number, weights: Float64Array = WEIGHTS.cost): number[] | undefined {
   growTree(forward, start, weights, { goal, estimate: createEstimate(goal) });
   return forward.totals[goal] === Infinity ? undefined : traceArcs(forward, goal);
 }

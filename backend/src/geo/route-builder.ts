@@ -36,7 +36,11 @@ function listTolls(arcs: number[]): Charge[] {
   for (const arc of arcs.filter(isCharged)) {
     const { toll, ferry, metres } = getEdge(arc);
     const { id, name, carCents, centsPerKm } = toll!;
-    const charge = charges.get(id) ?? { name: toText(name), kind: ferry ? 'ferry' : 'road', cents: centsPerKm ? carCents : 0 };
+    const charge = charges.get(id) ?? {
+      name: toText(name),
+      kind: ferry ? 'ferry' : 'road',
+      cents: centsPerKm ? carCents : 0,
+    };
     charge.cents += centsPerKm ? Math.round((centsPerKm * metres) / 1000) : carCents;
     charges.set(id, charge);
   }
@@ -80,5 +84,14 @@ export function buildRoute(places: readonly GeoPlace[], legs: number[][], via: s
 
   const arcs = legs.flat();
   const [distanceM, durationMin] = [Math.round(atM), Math.max(1, Math.round(atMin))];
-  return { via, polyline: joinPolyline(arcs), distanceM, durationMin, waypoints, timings, ferries, tolls: listTolls(arcs) };
+  return {
+    via,
+    polyline: joinPolyline(arcs),
+    distanceM,
+    durationMin,
+    waypoints,
+    timings,
+    ferries,
+    tolls: listTolls(arcs),
+  };
 }

@@ -29,7 +29,12 @@ const gauges = new LRUCache<string, Gauge>({
   sizeCalculation: ({ marks }) => marks.length,
   memoMethod: (polyline) => {
     const path = densifyPath(decodePath(polyline), STEP_M);
-    const marks = measureAlongM(path).map((atM, i): Mark => ({ lat: path[i]!.lat, lng: path[i]!.lng, atM, next: undefined }));
+    const marks = measureAlongM(path).map((atM, i): Mark => ({
+      lat: path[i]!.lat,
+      lng: path[i]!.lng,
+      atM,
+      next: undefined,
+    }));
     marks.forEach((mark, i) => (mark.next = marks[i + 1]));
     return { marks, index: new PointIndex(marks) };
   },
@@ -47,7 +52,11 @@ export function locateOnRoute(route: Line, position: LatLng, afterM = 0): RouteF
   const closest = pickLeast(fixes, ({ offM }) => offM)!;
   const passes = fixes.filter(({ offM, atM }) => offM <= closest.offM + SAME_ROAD_M && atM >= afterM - SAME_ROAD_M);
   const first = pickLeast(passes, ({ atM }) => atM) ?? closest;
-  const { atM } = pickLeast(passes.filter((fix) => fix.atM <= first.atM + STEP_M), ({ offM }) => offM) ?? first;
+  const { atM } =
+    pickLeast(
+      passes.filter((fix) => fix.atM <= first.atM + STEP_M),
+      ({ offM }) => offM,
+    ) ?? first;
   return { offM: Math.round(closest.offM), atM: Math.round(atM), atMin: findMinutesAt(route, atM) };
 }
 

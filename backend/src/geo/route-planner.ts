@@ -48,7 +48,8 @@ export function planChoices(places: readonly GeoPlace[]): Route[] {
   if (best && other) {
     const vias = [nameVia(best, other), nameVia(other, best)] as const;
     const otherPaths = paths.map((path) => (path === best ? other : path));
-    if (!vias.includes(NO_HIGHWAY)) return [buildRoute(places, paths, vias[0]), buildRoute(places, otherPaths, vias[1])];
+    if (!vias.includes(NO_HIGHWAY))
+      return [buildRoute(places, paths, vias[0]), buildRoute(places, otherPaths, vias[1])];
   }
   return [buildRoute(places, paths, nameVia(paths.flat(), []))];
 }

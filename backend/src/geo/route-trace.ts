@@ -11,7 +11,8 @@ export interface PassedNode {
 }
 
 /** A small integer, which a Map looks up fastest. Two spots can share one, so matches are checked. */
-const hashPoint = ({ lat, lng }: LatLng): number => (Math.round(lat * 1e5) * 40_503 + Math.round(lng * 1e5)) & 0x3fffffff;
+const hashPoint = ({ lat, lng }: LatLng): number =>
+  (Math.round(lat * 1e5) * 40_503 + Math.round(lng * 1e5)) & 0x3fffffff;
 
 // A roadside point lies on a road's node, and comes before it in the list: the road's node wins.
 const nodesByHash = new Map(NODES.map((node) => [hashPoint(node), node]));

@@ -1,10 +1,12 @@
 // Every route of the API. Express tries them in this order, so the busiest tables come first.
 import { accountRoutes } from './account-router';
 import { installationRoutes } from './installation-router';
+import { placeRoutes } from './place-router';
 import type { Route } from './route';
 
 export const ROUTES: Route[] = [
   // One table a line.
+  ...placeRoutes,
   ...accountRoutes,
   ...installationRoutes,
 ];
