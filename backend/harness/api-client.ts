@@ -1,5 +1,6 @@
 // Calls a running server as an outside client would, for tests and benchmarks.
-import type { SignedIn } from '@carpool/domain/contracts/auth-contract';
+import { randomUUID } from 'node:crypto';
+import { sendCodeContract, verifyCodeContract, type SignedIn } from '@carpool/domain/contracts/auth-contract';
 import { toHttpRequest, type Contract, type ReplyOf, type RequestOf } from '@carpool/domain/contracts/contract';
 import {
   advanceClockContract,
@@ -61,6 +62,13 @@ export class ApiClient {
   /** A new verified driver and passenger. */
   async createUser(name = 'Test User', contact?: string): Promise<UserClient> {
     return new UserClient(this.url, await this.call(createSandboxUserContract, { name, contact }));
+  }
+
+  /** Signs in with a code, as a person would. A new account has no name and is not verified. */
+  async signIn(contact = `${randomUUID()}@example.com`): Promise<UserClient> {
+    await this.call(sendCodeContract, { contact });
+    const code = (await this.readOutbox(contact)).findLast((body) => /^\d{6} /.test(body))?.slice(0, 6) ?? '';
+    return new UserClient(this.url, await this.call(verifyCodeContract, { contact, code }));
   }
 
   /** Moves the sandbox's clock, and returns its time once all due work has run. */

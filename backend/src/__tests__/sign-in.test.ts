@@ -18,8 +18,7 @@ async function requestCode(contact: string) {
   await server.call(sendCodeContract, { contact });
   return (await server.readOutbox(contact)).at(-1)!.slice(0, 6);
 }
-const signIn = async (contact: string) =>
-  server.call(verifyCodeContract, { contact, code: await requestCode(contact) });
+const signIn = async (contact: string) => (await server.signIn(contact)).signedIn;
 const otherThan = (code: string) => (code === '000000' ? '111111' : '000000');
 
 test.each([
