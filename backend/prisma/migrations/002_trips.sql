@@ -21,7 +21,6 @@ CREATE TABLE series (
   time             text NOT NULL,
   first_date       text NOT NULL,
   until            text NOT NULL,
-  created_through  text NOT NULL,
   seats_total      integer NOT NULL,
   seat_price_cents integer NOT NULL,
   toll_cents       integer NOT NULL,
@@ -40,6 +39,7 @@ CREATE TABLE trips (
   vehicle_id       uuid NOT NULL REFERENCES vehicles,
   route_id         integer NOT NULL REFERENCES routes,
   series_id        uuid REFERENCES series,
+  -- The day of its series that it stands for, so that a cancelled one is not created again.
   series_date      text,
   origin_id        text NOT NULL,
   dest_id          text NOT NULL,

@@ -1,4 +1,4 @@
-// Routes, trips, weekly series and route alerts.
+// Routes, trips, weekly series, route alerts and the search index's change log.
 
 model Route {
   id          Int    @id @default(autoincrement())
@@ -22,7 +22,6 @@ model Series {
   time           String
   firstDate      String    @map("first_date")
   until          String
-  createdThrough String    @map("created_through")
   seatsTotal     Int       @map("seats_total")
   seatPriceCents Int       @map("seat_price_cents")
   tollCents      Int       @map("toll_cents")
@@ -81,4 +80,15 @@ model RouteAlert {
 
   @@unique([userId, fromId, toId, date])
   @@map("route_alerts")
+}
+
+model IndexChange {
+  xactId   BigInt   @default(dbgenerated("((pg_current_xact_id())::text)::bigint")) @map("xact_id")
+  id       BigInt   @default(autoincrement())
+  tripId   String?  @map("trip_id") @db.Uuid
+  userId   String?  @map("user_id") @db.Uuid
+  loggedAt DateTime @default(dbgenerated("clock_timestamp()")) @map("logged_at") @db.Timestamptz
+
+  @@id([xactId, id])
+  @@map("index_changes")
 }
