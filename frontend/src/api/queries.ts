@@ -2,6 +2,7 @@
 import type { Contract, ReplyOf, RequestOf } from '@carpool/domain/contracts/contract';
 import { DAY_MS } from '@carpool/domain/utils/duration';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { ZodType } from 'zod';
 import { onSignOut } from '../store/session-store';
 import { hasCode, isRefusal } from '../utils/api-error';
 import { call } from './client';
@@ -30,6 +31,25 @@ export interface ContractQuery<Data> {
 /** Options for `useQuery`. Add `...TRANSIENT` to what is useless offline. */
 export function queryOf<C extends Contract>(contract: C, input: RequestOf<C>): ContractQuery<ReplyOf<C>> {
   return { queryKey: [contract.path, input], queryFn: ({ signal }) => call(contract, input, { signal }) };
+}
+
+export interface PagedQuery<Page> {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal; pageParam: string | undefined }) => Promise<Page>;
+  initialPageParam: string | undefined;
+  getNextPageParam: (page: Page) => string | null;
+}
+
+type PagedContract = Contract<ZodType<unknown, { cursor?: string }>, ZodType<{ nextCursor: string | null }>>;
+
+/** Options for `useInfiniteQuery`, over a list whose reply has a `nextCursor`. */
+export function pagesOf<C extends PagedContract>(contract: C, input: RequestOf<C>): PagedQuery<ReplyOf<C>> {
+  return {
+    queryKey: [contract.path, input, 'pages'],
+    queryFn: ({ signal, pageParam }) => call(contract, { ...input, cursor: pageParam }, { signal }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  };
 }
 
 /** Keeps a query (suggestions, quotes, search results) out of the device's storage. */
