@@ -51,6 +51,7 @@ model User {
   marks    UserMark[]
   sessions Session[]
   trips    Trip[]
+  reviews  Review[]
 
   bookings       Booking[] @relation("passenger")
   drivenBookings Booking[] @relation("driver")

@@ -67,6 +67,7 @@ model Booking {
   passenger User          @relation("passenger", fields: [passengerId], references: [id])
   driver    User          @relation("driver", fields: [driverId], references: [id])
   entries   LedgerEntry[]
+  reviews   Review[]
 
   @@map("bookings")
 }

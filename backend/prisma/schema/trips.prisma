@@ -65,6 +65,9 @@ model Trip {
   route   Route   @relation(fields: [routeId], references: [id])
 
   bookings Booking[]
+  watch    TripWatch?
+  track    TripTrack?
+  shares   LocationShare[]
 
   @@map("trips")
 }

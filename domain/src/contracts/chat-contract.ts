@@ -1,27 +1,20 @@
 // Threads, their messages, and the system lines that record what happened to a booking.
 import * as z from 'zod';
-import { MAX_MESSAGE_CHARACTERS, countCharacters, isBlank } from '../rules/message-rules';
+import { MAX_MESSAGE_CHARACTERS, isBlank } from '../rules/message-rules';
 import { because } from '../utils/validation';
 import { byId, defineContract } from './contract';
-import { idField, instantField, queryNumber, textField } from './fields';
+import { charactersField, idField, instantField, queryNumber } from './fields';
 import { placeSchema } from './place-contract';
 import { personSchema } from './user-contract';
 
-/** One emoji can take 15 UTF-16 units. */
-const MAX_MESSAGE_UNITS = 16 * MAX_MESSAGE_CHARACTERS;
 export const MAX_MESSAGES_PER_PAGE = 200;
 
 export const seqField = z.int32().min(0);
 
-export const messageBodyField = textField(MAX_MESSAGE_UNITS)
-  .refine((body) => !isBlank(body), because({ en: 'Write a message first.', fr: 'Écrivez d’abord un message.' }))
-  .refine(
-    (body) => body.length <= MAX_MESSAGE_CHARACTERS || countCharacters(body) <= MAX_MESSAGE_CHARACTERS,
-    because({
-      en: `Use at most ${MAX_MESSAGE_CHARACTERS} characters.`,
-      fr: `Utilisez au plus ${MAX_MESSAGE_CHARACTERS} caractères.`,
-    }),
-  );
+export const messageBodyField = charactersField(MAX_MESSAGE_CHARACTERS).refine(
+  (body) => !isBlank(body),
+  because({ en: 'Write a message first.', fr: 'Écrivez d’abord un message.' }),
+);
 
 const BOOKING_LINE_CODES = [
   'requested',

@@ -1,5 +1,6 @@
 // Field types that many contracts use, each with its limits.
 import * as z from 'zod';
+import { countCharacters } from '../rules/message-rules';
 import { because } from '../utils/validation';
 
 /** Control characters other than line breaks and tabs, and halves of surrogate pairs: PostgreSQL can't store some of them. */
@@ -23,6 +24,14 @@ export function textField(maxLength: number): z.ZodString {
     )
     .normalize('NFC')
     .trim();
+}
+
+/** Free text whose length is counted as a person counts it. One emoji can take 15 UTF-16 units. */
+export function charactersField(maxCharacters: number): z.ZodString {
+  return textField(16 * maxCharacters).refine(
+    (text) => text.length <= maxCharacters || countCharacters(text) <= maxCharacters,
+    because({ en: `Use at most ${maxCharacters} characters.`, fr: `Utilisez au plus ${maxCharacters} caractères.` }),
+  );
 }
 
 /** Text on one line, with runs of white space folded. */
