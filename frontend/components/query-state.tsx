@@ -1,10 +1,10 @@
 // Draws a query's data, or why there is none yet: loading, offline, or failed with a retry.
-import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRefetchOnReturn, type Refetch } from '@/src/hooks/use-refetch-on-return';
 import { useI18n } from '@/src/i18n/i18n';
 import { describeError, hasCode } from '@/src/utils/api-error';
 import { Button } from './button';
@@ -12,7 +12,7 @@ import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
 type AnyQuery = Pick<UseQueryResult, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
-  refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  refetch: Refetch;
 };
 
 interface QueryStateProps<Query extends AnyQuery> {
@@ -23,12 +23,7 @@ interface QueryStateProps<Query extends AnyQuery> {
 export function QueryState<Query extends AnyQuery>({ query, children }: QueryStateProps<Query>): ReactElement {
   const { t } = useI18n();
   const { data, error, isPaused, isFetching, refetch } = query;
-  const navigation = use(NavigationContext);
-  // Tabs and the pages under the top one stay mounted, so coming back must read again.
-  useEffect(
-    () => navigation?.addListener('focus', () => void refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
+  useRefetchOnReturn(refetch);
 
   if (data !== undefined) return <>{children(data as Exclude<Query['data'], undefined>)}</>;
   if (isPaused)
@@ -47,7 +42,7 @@ export function QueryState<Query extends AnyQuery>({ query, children }: QuerySta
       title={t('common.loadFailed')}
       message={describeError(error)}
     >
-      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch({ cancelRefetch: false })} />
+      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
     </EmptyState>
   );
 }

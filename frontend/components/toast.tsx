@@ -7,8 +7,12 @@ export function showToast(message: string): void {
   toast.success(message);
 }
 
+export function showProblem(message: string): void {
+  toast.error(message);
+}
+
 export function showError(error: unknown): void {
-  toast.error(describeError(error));
+  showProblem(describeError(error));
 }
 
 export function Toasts(): ReactElement {

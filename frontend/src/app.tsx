@@ -1,5 +1,6 @@
 // The app's root: providers, a phone-wide column, and the layers that float above every page.
 import './global.css';
+import './ports/app-shell';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -7,10 +8,18 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { ErrorBoundary } from '@/components/error-boundary';
 import { Toasts } from '@/components/toast';
 import { persistOptions } from './api/offline-cache';
 import { queryClient } from './api/queries';
 import { Gate } from './router/gate';
+import { forgetLink } from './router/linking';
+
+/** Leaves behind the page and the saved data that may have caused a crash. */
+function restart(): void {
+  forgetLink();
+  queryClient.clear();
+}
 
 export function App(): ReactElement {
   return (
@@ -25,7 +34,9 @@ export function App(): ReactElement {
           <StatusBar style="auto" />
           <View role="main" className="flex-1 items-center bg-grey-tint">
             <View className="w-full max-w-phone flex-1 overflow-hidden bg-page">
-              <Gate />
+              <ErrorBoundary onRestart={restart}>
+                <Gate />
+              </ErrorBoundary>
               <Toasts />
             </View>
             <ConfirmDialog />

@@ -13,6 +13,9 @@ export interface I18n {
   format: Formats;
 }
 
+/** Each in its own words. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };
+
 const translators = createTranslators(CATALOGUES);
 const BY_LANGUAGE: Record<Language, I18n> = {
   en: { language: 'en', t: translators.en, format: createFormats('en') },

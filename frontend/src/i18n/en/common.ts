@@ -25,6 +25,7 @@ export const common = {
     yes: 'Discard',
     no: 'Keep editing',
   },
+  crash: { title: 'The app hit a problem', message: 'Your trips and bookings are safe.', restart: 'Start again' },
   decrease: 'Decrease %{label}',
   increase: 'Increase %{label}',
   today: 'Today',
@@ -42,5 +43,5 @@ export const common = {
   seats: { one: '%{count} seat', other: '%{count} seats' },
   roles: { driver: 'Driver', passenger: 'Passenger' },
   prefs: { pets: 'Pets', smoking: 'Smoking', luggage: 'Luggage', quiet: 'Quiet ride' },
-  map: { car: 'The car', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  car: 'The car',
 };

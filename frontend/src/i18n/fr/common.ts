@@ -26,6 +26,11 @@ export const common: typeof english = {
     yes: 'Abandonner',
     no: 'Continuer à modifier',
   },
+  crash: {
+    title: 'L’application a eu un problème',
+    message: 'Vos trajets et vos réservations sont intacts.',
+    restart: 'Redémarrer',
+  },
   decrease: 'Diminuer : %{label}',
   increase: 'Augmenter : %{label}',
   today: 'Aujourd’hui',
@@ -43,5 +48,5 @@ export const common: typeof english = {
   seats: { one: '%{count} place', other: '%{count} places' },
   roles: { driver: 'Conducteur', passenger: 'Passager' },
   prefs: { pets: 'Animaux', smoking: 'Fumeurs', luggage: 'Bagages', quiet: 'Trajet calme' },
-  map: { car: 'La voiture', zoomIn: 'Zoom avant', zoomOut: 'Zoom arrière' },
+  car: 'La voiture',
 };

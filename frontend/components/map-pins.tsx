@@ -1,0 +1,55 @@
+// What stands on a route map, on phones and on the web alike.
+import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import CarFront from 'lucide-react-native/icons/car-front';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { cx } from '@/src/utils/class-names';
+import { Icon } from './icon';
+
+const PINS = {
+  origin: 'h-5 w-5 border-white bg-brand',
+  stop: 'h-3.5 w-3.5 border-primary bg-card',
+  destination: 'h-5 w-5 border-white bg-destination',
+  option: 'h-5 w-5 border-blue bg-card',
+};
+
+export interface MapMarker extends LatLng {
+  id: string;
+  label: string;
+  /** Only an `option` can be chosen. */
+  kind: keyof typeof PINS;
+  selected?: boolean;
+}
+
+export interface RouteMapProps {
+  /** What a screen reader says of the map. */
+  label: string;
+  polyline: string;
+  markers: readonly MapMarker[];
+  onChoose?: (markerId: string) => void;
+  car?: LatLng | null;
+  /** Frames these positions in place of the whole route. */
+  focus?: readonly LatLng[];
+  /** Lets a phone pan and zoom. Leave it off inside a page that scrolls. */
+  interactive?: boolean;
+  /** Gives the map its height. */
+  className?: string;
+}
+
+export const MAP_CLASSES = 'h-56 overflow-hidden rounded-[20px] bg-land';
+
+export function Pin({ marker }: { marker: MapMarker }): ReactElement {
+  return (
+    <View
+      className={cx('rounded-full border-[3px]', PINS[marker.kind], marker.selected && 'h-7 w-7 border-white bg-brand')}
+    />
+  );
+}
+
+export function CarPin(): ReactElement {
+  return (
+    <View className="h-9 w-9 items-center justify-center rounded-full border-2 border-white bg-blue">
+      <Icon icon={CarFront} tone="card" size={18} />
+    </View>
+  );
+}

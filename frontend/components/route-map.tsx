@@ -1,0 +1,78 @@
+// A route on the phone's own map.
+import { useMemo, useRef, useState, useEffect, type ReactElement } from 'react';
+import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker, Polyline, type LatLng as Coordinate } from 'react-native-maps';
+import { useColours } from '@/src/hooks/use-colours';
+import { useI18n } from '@/src/i18n/i18n';
+import { cx } from '@/src/utils/class-names';
+import { decodeRoute } from '@/src/utils/map-drawing';
+import { CarPin, MAP_CLASSES, Pin, type RouteMapProps } from './map-pins';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+const edgePadding = { top: 40, right: 40, bottom: 40, left: 40 };
+
+const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, longitude: lng });
+
+export function RouteMap({
+  label,
+  polyline,
+  markers,
+  onChoose,
+  car,
+  focus,
+  interactive = false,
+  className,
+}: RouteMapProps): ReactElement {
+  const { t } = useI18n();
+  const colours = useColours();
+  const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const route = useMemo(() => decodeRoute(polyline).map(toCoordinate), [polyline]);
+  // As text, so that an equal list doesn't undo the user's own panning.
+  const focusJson = focus?.length ? JSON.stringify(focus.map(toCoordinate)) : undefined;
+
+  useEffect(() => {
+    if (isReady)
+      map.current?.fitToCoordinates(focusJson ? (JSON.parse(focusJson) as Coordinate[]) : route, {
+        edgePadding,
+        animated: false,
+      });
+  }, [isReady, focusJson, route]);
+
+  return (
+    <View aria-label={label} className={cx(MAP_CLASSES, className)}>
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+      >
+        <Polyline coordinates={route} strokeColor={colours.primary} strokeWidth={4} />
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={toCoordinate(marker)}
+            title={marker.label}
+            anchor={CENTRE}
+            onPress={() => marker.kind === 'option' && onChoose?.(marker.id)}
+          >
+            <View className="h-11 w-11 items-center justify-center">
+              <Pin marker={marker} />
+            </View>
+          </Marker>
+        ))}
+        {car && (
+          <Marker coordinate={toCoordinate(car)} title={t('common.car')} anchor={CENTRE} zIndex={1}>
+            <CarPin />
+          </Marker>
+        )}
+      </MapView>
+    </View>
+  );
+}

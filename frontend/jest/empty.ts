@@ -1,0 +1,2 @@
+// Stands in for the style sheet, which only Metro can compile.
+export {};

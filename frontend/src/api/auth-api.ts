@@ -1,0 +1,31 @@
+// Signing in and out, and the sandbox's shortcuts to a code.
+import { sendCodeContract, signOutContract, verifyCodeContract } from '@carpool/domain/contracts/auth-contract';
+import { listDemoAccountsContract, readOutboxContract } from '@carpool/domain/contracts/sandbox-contract';
+import { getMeContract } from '@carpool/domain/contracts/user-contract';
+import { setSession } from '../store/session-store';
+import { call } from './client';
+import { queryOf, setCached } from './queries';
+
+export const demoAccountsQuery = queryOf(listDemoAccountsContract, {});
+
+export async function sendCode(contact: string): Promise<void> {
+  await call(sendCodeContract, { contact });
+}
+
+/** Undefined on a phone: the sandbox shows its outbox to its own machine only. */
+export async function readSandboxCode(contact: string): Promise<string | undefined> {
+  const outbox = await call(readOutboxContract, { to: contact }).catch(() => undefined);
+  return outbox?.messages.at(-1)?.body.match(/\b\d{6}\b/)?.[0];
+}
+
+export async function signIn(contact: string, code: string): Promise<void> {
+  const { user, ...tokens } = await call(verifyCodeContract, { contact, code });
+  setCached(getMeContract, {}, user);
+  setSession({ ...tokens, userId: user.id });
+}
+
+/** The device forgets the session even when the server can't be told. */
+export async function signOut(): Promise<void> {
+  await call(signOutContract, {}).catch(() => undefined);
+  setSession(null);
+}

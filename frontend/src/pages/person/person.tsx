@@ -1,0 +1,51 @@
+// Someone's public profile.
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { ChipRow } from '@/components/chip';
+import { MenuGroup, MenuRow } from '@/components/menu';
+import { PreferenceBadges } from '@/components/preferences';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { usePublicProfile } from '@/src/hooks/use-account';
+import { useI18n } from '@/src/i18n/i18n';
+import { useAppNavigation } from '@/src/router/navigation';
+import type { PageProps } from '@/src/router/routes';
+import { ProfileHero } from '../profile/components/profile-hero';
+
+export function PersonPage({ route }: PageProps<'Person'>): ReactElement {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const profile = usePublicProfile(route.params.id);
+  return (
+    <Screen title={t('common.tabs.Profile')}>
+      <QueryState query={profile}>
+        {(person) => (
+          <>
+            <View className="gap-4 rounded-3xl bg-hero p-4">
+              <ProfileHero person={person} headingLevel={2} />
+            </View>
+            <Card title={t('account.profile.travels')}>
+              <ChipRow>
+                {person.roles.map((role) => (
+                  <Badge key={role} tone="green" label={t(`common.roles.${role}`)} />
+                ))}
+              </ChipRow>
+              {person.prefs.length > 0 && <PreferenceBadges prefs={person.prefs} />}
+            </Card>
+            <MenuGroup>
+              <MenuRow
+                icon={Star}
+                tone="amber"
+                label={t('account.profile.reviews')}
+                onPress={() => navigation.navigate('Reviews', { userId: person.id })}
+              />
+            </MenuGroup>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
