@@ -1,4 +1,4 @@
-// The app's tests, each run as iOS and as Android.
+// The app's tests, each run as iOS and as Android, against one real sandbox.
 const UNCOMPILED = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -20,8 +20,18 @@ const project = (platform) => ({
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  moduleNameMapper: { '\\.css$': '<rootDir>/jest/empty.ts', '^@/(.*)$': '<rootDir>/$1' },
-  setupFilesAfterEnv: ['<rootDir>/jest/setup.tsx'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/jest/empty.ts',
+    '^@/(.*)$': '<rootDir>/$1',
+    // Under Jest there is no XMLHttpRequest to reach the sandbox with.
+    '^axios$': require.resolve('axios'),
+  },
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
 });
 
-module.exports = { testTimeout: 60_000, projects: [project('ios'), project('android')] };
+module.exports = {
+  testTimeout: 60_000,
+  globalSetup: './jest/start-sandbox.js',
+  globalTeardown: './jest/stop-sandbox.js',
+  projects: [project('ios'), project('android')],
+};

@@ -2,7 +2,7 @@
 import { sendCodeContract, signOutContract, verifyCodeContract } from '@carpool/domain/contracts/auth-contract';
 import { listDemoAccountsContract, readOutboxContract } from '@carpool/domain/contracts/sandbox-contract';
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
-import { setSession } from '../store/session-store';
+import { endSession, keepSession } from '../store/session-store';
 import { call } from './client';
 import { queryOf, setCached } from './queries';
 
@@ -21,11 +21,11 @@ export async function readSandboxCode(contact: string): Promise<string | undefin
 export async function signIn(contact: string, code: string): Promise<void> {
   const { user, ...tokens } = await call(verifyCodeContract, { contact, code });
   setCached(getMeContract, {}, user);
-  setSession({ ...tokens, userId: user.id });
+  keepSession(user.id, tokens);
 }
 
 /** The device forgets the session even when the server can't be told. */
 export async function signOut(): Promise<void> {
   await call(signOutContract, {}).catch(() => undefined);
-  setSession(null);
+  endSession();
 }

@@ -7,7 +7,7 @@ import { create, isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { API_URL } from '@/config/api-url';
 import { currentI18n } from '../i18n/i18n';
-import { currentSession, setSession, useSessionStore } from '../store/session-store';
+import { currentSession, endSession, keepSession, useSessionStore } from '../store/session-store';
 import { ApiError } from '../utils/api-error';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
@@ -78,15 +78,16 @@ async function rotateTokens(refusedToken: string): Promise<void> {
   await useSessionStore.persist.rehydrate();
   const session = currentSession();
   if (session?.sessionToken !== refusedToken) return;
-  const next = await send(refreshTokensContract, { refreshToken: session.refreshToken }, {}).then(
-    (tokens) => ({ ...session, ...tokens }),
+  const { userId, refreshToken, refreshKey } = session;
+  const tokens = await send(refreshTokensContract, { refreshToken }, { idempotencyKey: refreshKey }).catch(
     (error: unknown) => {
-      if (isUnauthorised(error)) return null;
-      throw error;
+      if (!isUnauthorised(error)) throw error;
     },
   );
   // Someone who signed out meanwhile stays signed out.
-  if (currentSession()?.sessionToken === refusedToken) setSession(next);
+  if (currentSession()?.sessionToken !== refusedToken) return;
+  if (tokens) keepSession(userId, tokens);
+  else endSession();
 }
 
 let rotation: Promise<void> | undefined;

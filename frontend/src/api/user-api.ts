@@ -9,7 +9,7 @@ import {
   updateMeContract,
   type PublicProfile,
 } from '@carpool/domain/contracts/user-contract';
-import { setSession } from '../store/session-store';
+import { endSession } from '../store/session-store';
 import { call } from './client';
 import { invalidate, queryOf, setCached, type ContractQuery } from './queries';
 
@@ -32,5 +32,5 @@ export async function submitIdentity(document: Blob, selfie: Blob): Promise<void
 
 export async function deleteMe(): Promise<void> {
   await call(deleteMeContract, { confirm: true });
-  setSession(null);
+  endSession();
 }

@@ -9,6 +9,15 @@ import type { ComponentType } from 'react';
 // safety
 
 // account
+import { AddVehiclePage } from '../pages/add-vehicle/add-vehicle';
+import { DeleteAccountPage } from '../pages/delete-account/delete-account';
+import { EditProfilePage } from '../pages/edit-profile/edit-profile';
+import { HelpPage } from '../pages/help/help';
+import { IdentityPage } from '../pages/identity/identity';
+import { PersonPage } from '../pages/person/person';
+import { ProfilePage } from '../pages/profile/profile';
+import { SettingsPage } from '../pages/settings/settings';
+import { VehiclesPage } from '../pages/vehicles/vehicles';
 
 import type { PageProps, StackParams, TabParams } from './routes';
 
@@ -19,7 +28,7 @@ export const TAB_PAGES: { [Name in keyof TabParams]?: ComponentType<PageProps<Na
 
   // Inbox
 
-  // Profile
+  Profile: ProfilePage,
 };
 
 export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: ComponentType<PageProps<Name>> } = {
@@ -32,4 +41,12 @@ export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: Compo
   // safety
 
   // account
+  AddVehicle: AddVehiclePage,
+  DeleteAccount: DeleteAccountPage,
+  EditProfile: EditProfilePage,
+  Help: HelpPage,
+  Identity: IdentityPage,
+  Person: PersonPage,
+  Settings: SettingsPage,
+  Vehicles: VehiclesPage,
 };

@@ -65,7 +65,6 @@ export const account = {
     sandboxHint: 'This is a sandbox: any two different, clear photos pass. Don’t use a real ID.',
     submit: 'Submit for verification',
     failures: {
-      unreadable: 'We could not read a photo. Use JPEG or PNG.',
       too_small: 'A photo is too small. Use the camera’s full size.',
       blank: 'A photo is blank or too dark.',
       same_picture: 'The ID and the selfie are the same picture.',

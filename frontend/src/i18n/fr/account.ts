@@ -67,7 +67,6 @@ export const account: typeof english = {
       'Ceci est un bac à sable : deux photos nettes et différentes suffisent. N’utilisez pas une vraie pièce.',
     submit: 'Envoyer pour vérification',
     failures: {
-      unreadable: 'Une photo est illisible. Utilisez le format JPEG ou PNG.',
       too_small: 'Une photo est trop petite. Gardez sa taille d’origine.',
       blank: 'Une photo est vide ou trop sombre.',
       same_picture: 'La pièce et l’égoportrait sont la même image.',

@@ -1,6 +1,10 @@
 // Stands in for the phone's native modules.
 import 'react-native-gesture-handler/jestSetup';
+import { runInThisContext } from 'node:vm';
 import { configure } from '@testing-library/react-native';
+
+// Expo replaces Node's fetch with one that needs a phone.
+Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch') });
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -20,7 +24,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-linking', () => ({ createURL: () => 'carpool://' }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: () => undefined })),
 }));
 jest.mock('expo-secure-store', () => {

@@ -1,0 +1,50 @@
+// What every browser test starts from: a sandbox of the worker's own, and signed-in windows onto it.
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { UserClient } from '../backend/harness/api-client';
+import { startServer, type ServerProcess } from '../backend/harness/server-process';
+
+/** Opens a path such as `/app/trips` in a browser of its own, signed in as that user. */
+type OpenAs = (user: UserClient, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+
+export const test = base.extend<{ openAs: OpenAs }, { sandbox: ServerProcess }>({
+  sandbox: [
+    async ({}, use) => {
+      const server = await startServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ sandbox }, use) => use(sandbox.url),
+
+  openAs: async ({ browser, sandbox }, use) => {
+    const contexts: BrowserContext[] = [];
+    const crashes: Error[] = [];
+    await use(async ({ id, signedIn: { sessionToken, refreshToken } }, path = '/app/', options = {}) => {
+      const session = { userId: id, sessionToken, refreshToken, refreshKey: crypto.randomUUID() };
+      const stored = {
+        name: `${path.split('/')[1]}.session`,
+        value: JSON.stringify({ state: { session }, version: 0 }),
+      };
+      const storageState = { cookies: [], origins: [{ origin: sandbox.url, localStorage: [stored] }] };
+      const context = await browser.newContext({ storageState, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+  expect.soft(faults, page.url()).toEqual([]);
+}
+
+export { expect };

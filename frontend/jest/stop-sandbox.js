@@ -1,0 +1,2 @@
+// Stops the tests' sandbox.
+module.exports = () => globalThis.sandbox.stop();
