@@ -1,0 +1,63 @@
+// Stage 3, limits: who may see a trip, and whether the ride at its best meeting points passes the filters.
+import { priceSeats } from '@carpool/domain/rules/price-rules';
+import { toLocalMinutes } from '../utils/zoned-time';
+import { getPlaceAt } from './indexed-route';
+import type { IndexedTrip } from './indexed-trip';
+import { isAhead, measureLegDetourMin, priceCalls, timeCall } from './leg-measures';
+import type { MatchQuery, RideQuery } from './match-query';
+import type { Meeting } from './meeting-stage';
+import { DAY_MIN } from './trip-index';
+
+export interface MeasuredRide extends Meeting {
+  trip: IndexedTrip;
+  pickupMs: number;
+  /** On the pickup's clock, from 1970. */
+  pickupLocalMin: number;
+  /** Tenths of a km from the places asked for. */
+  pickupHm: number;
+  dropoffHm: number;
+  detourMin: number;
+  seatPriceCents: number;
+  totalCents: number;
+}
+
+export function isOfferedTo({ driver }: IndexedTrip, { blockedIds }: RideQuery): boolean {
+  return driver.active && (blockedIds.size === 0 || !blockedIds.has(driver.id));
+}
+
+export function hasRequiredPrefs(trip: IndexedTrip, { requiredPrefs }: MatchQuery): boolean {
+  return (trip.prefsMask & requiredPrefs) === requiredPrefs;
+}
+
+export function measureRide(trip: IndexedTrip, { pickup, dropoff }: Meeting, query: RideQuery): MeasuredRide {
+  const pickupMs = timeCall(trip, pickup);
+  const seatPriceCents = priceCalls(trip, pickup, dropoff);
+  return {
+    trip,
+    pickup,
+    dropoff,
+    pickupMs,
+    pickupLocalMin: toLocalMinutes(pickupMs, getPlaceAt(trip.route, pickup).timeZone),
+    pickupHm: query.from.roadHm[trip.route.places[pickup]!]!,
+    dropoffHm: query.to.roadHm[trip.route.places[dropoff]!]!,
+    detourMin: measureLegDetourMin(trip, pickup, dropoff),
+    seatPriceCents,
+    totalCents: priceSeats(seatPriceCents, query.seats).totalCents,
+  };
+}
+
+function isInWindow(minutes: number, { earliestMin, latestMin }: MatchQuery): boolean {
+  return earliestMin <= latestMin
+    ? minutes >= earliestMin && minutes <= latestMin
+    : minutes >= earliestMin || minutes <= latestMin;
+}
+
+/** These never send a passenger to a worse meeting point to slip under a limit: the ride passes or it doesn't. */
+export function passesFilters(ride: MeasuredRide, query: MatchQuery): boolean {
+  return (
+    Math.floor(ride.pickupLocalMin / DAY_MIN) === query.day &&
+    isInWindow(ride.pickupLocalMin % DAY_MIN, query) &&
+    isAhead(ride.pickupMs, query.nowMs) &&
+    ride.totalCents <= query.maxPriceCents
+  );
+}

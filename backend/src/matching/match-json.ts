@@ -1,0 +1,66 @@
+// Writes results as JSON from parts that are serialised once: stringifying a whole page would cost more than the search.
+// Names and labels only ever pass through JSON.stringify; the templates add numbers, ids and times.
+import { PREFERENCES } from '@carpool/domain/contracts/fields';
+import { MAX_SEATS } from '@carpool/domain/contracts/vehicle-contract';
+import type { Language } from '@carpool/domain/utils/text';
+import type { GeoPlace } from '../geo/geo-types';
+import { PLACES, toPlace } from '../geo/place-catalogue';
+import { toZonedIso } from '../utils/zoned-time';
+import { getPlaceAt } from './indexed-route';
+import type { IndexedTrip } from './indexed-trip';
+import { maskFreeSeats, timeDropoff } from './leg-measures';
+import type { MeasuredRide } from './limit-stage';
+import type { MatchQuery, RideQuery } from './match-query';
+import type { Page, RankedRide } from './page-stage';
+import { measureTimeDiffMin } from './score-stage';
+
+const pickByMask = <Item>(items: readonly Item[], mask: number): Item[] => items.filter((_, bit) => mask & (1 << bit));
+
+const SEAT_NUMBERS = Array.from({ length: MAX_SEATS }, (_, bit) => bit + 1);
+const SEAT_LISTS = Array.from({ length: 1 << MAX_SEATS }, (_, mask) => JSON.stringify(pickByMask(SEAT_NUMBERS, mask)));
+const placeJsons: Record<Language, (string | undefined)[]> = {
+  en: Array.from(PLACES, () => undefined),
+  fr: Array.from(PLACES, () => undefined),
+};
+
+function writeEnd(place: GeoPlace, atMs: number, distanceHm: number, language: Language): string {
+  const placeJson = (placeJsons[language][place.index] ??= JSON.stringify(toPlace(place, language)));
+  return `{"place":${placeJson},"at":"${toZonedIso(atMs, place.timeZone)}","distanceKm":${distanceHm / 10}}`;
+}
+
+function writeRideFields(ride: MeasuredRide, query: RideQuery, language: Language): string {
+  const { trip, pickup, dropoff } = ride;
+  const pickupJson = writeEnd(getPlaceAt(trip.route, pickup), ride.pickupMs, ride.pickupHm, language);
+  const dropoffMs = timeDropoff(trip, pickup, dropoff);
+  const dropoffJson = writeEnd(getPlaceAt(trip.route, dropoff), dropoffMs, ride.dropoffHm, language);
+  const freeSeats = SEAT_LISTS[maskFreeSeats(trip, pickup, dropoff, query)];
+  return `"pickup":${pickupJson},"dropoff":${dropoffJson},"seatPriceCents":${ride.seatPriceCents},"totalCents":${ride.totalCents},"freeSeats":${freeSeats},"detourMin":${ride.detourMin}`;
+}
+
+function writeTrip(trip: IndexedTrip): string {
+  const { origin, dest } = trip.route;
+  // The closing brace is left off, since the driver's card changes on its own.
+  trip.json ??= JSON.stringify({
+    id: trip.id,
+    departAt: toZonedIso(trip.departMs, origin.timeZone),
+    originCity: origin.city,
+    destCity: dest.city,
+    prefs: pickByMask(PREFERENCES, trip.prefsMask),
+  }).slice(0, -1);
+  return `${trip.json},"driver":${trip.driver.cardJson}}`;
+}
+
+function writeMatch({ ride, score }: RankedRide, query: MatchQuery, language: Language): string {
+  const timeDiffMin = measureTimeDiffMin(ride, query);
+  return `{"trip":${writeTrip(ride.trip)},${writeRideFields(ride, query, language)},"timeDiffMin":${timeDiffMin},"score":${score}}`;
+}
+
+export function writePage(page: Page, query: MatchQuery, language: Language): string {
+  let matches = '';
+  for (const ranked of page.rides) matches += `${matches && ','}${writeMatch(ranked, query, language)}`;
+  return `{"matches":[${matches}],"nextCursor":${JSON.stringify(page.nextCursor)},"total":${page.total}}`;
+}
+
+export function writeRides(rides: MeasuredRide[], query: RideQuery, language: Language): string {
+  return `[${rides.map((ride) => `{${writeRideFields(ride, query, language)}}`).join()}]`;
+}

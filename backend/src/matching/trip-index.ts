@@ -1,0 +1,74 @@
+// Every trip on offer, in memory, filed under each local date on which it is on the road.
+import { DAY_MS, MINUTE_MS } from '@carpool/domain/utils/duration';
+import { toLocalMinutes } from '../utils/zoned-time';
+import { DaySheet } from './day-sheet';
+import type { IndexedRoute } from './indexed-route';
+import type { IndexedDriver, IndexedTrip } from './indexed-trip';
+
+export const DAY_MIN = DAY_MS / MINUTE_MS;
+
+/** Things that trips share, kept for as long as one of them is in the index. */
+class Shared<Key, Item extends { id: Key }> {
+  private readonly entries = new Map<Key, { item: Item; uses: number }>();
+
+  get(id: Key): Item | undefined {
+    return this.entries.get(id)?.item;
+  }
+
+  count(item: Item, change: 1 | -1): void {
+    const uses = (this.entries.get(item.id)?.uses ?? 0) + change;
+    if (uses > 0) this.entries.set(item.id, { item, uses });
+    else this.entries.delete(item.id);
+  }
+}
+
+/** Days since 1970 on which any pickup can fall, on any of the route's clocks and with the whole budget used. */
+function listDays({ route, departMs, maxDetourMin }: IndexedTrip): number[] {
+  const lastMs = departMs + (route.atMin.at(-1)! + maxDetourMin) * MINUTE_MS;
+  const toDays = (instantMs: number): number[] =>
+    route.timeZones.map((timeZone) => Math.floor(toLocalMinutes(instantMs, timeZone) / DAY_MIN));
+  const first = Math.min(...toDays(departMs));
+  return Array.from({ length: Math.max(...toDays(lastMs)) - first + 1 }, (_, offset) => first + offset);
+}
+
+export class TripIndex {
+  readonly routes = new Shared<number, IndexedRoute>();
+  readonly drivers = new Shared<string, IndexedDriver>();
+  /** Days on which a trip was added or changed, until route alerts take them. */
+  readonly changedDays = new Set<number>();
+  private readonly trips = new Map<string, IndexedTrip>();
+  private readonly sheets = new Map<number, DaySheet>();
+
+  findTrip(id: string): IndexedTrip | undefined {
+    return this.trips.get(id);
+  }
+
+  findSheet(day: number): DaySheet | undefined {
+    return this.sheets.get(day);
+  }
+
+  put(trip: IndexedTrip): void {
+    this.remove(trip.id);
+    this.trips.set(trip.id, trip);
+    this.routes.count(trip.route, 1);
+    this.drivers.count(trip.driver, 1);
+    for (const day of listDays(trip)) {
+      if (!this.sheets.has(day)) this.sheets.set(day, new DaySheet());
+      this.sheets.get(day)!.add(trip);
+      this.changedDays.add(day);
+    }
+  }
+
+  remove(id: string): void {
+    const trip = this.trips.get(id);
+    if (!trip) return;
+    this.trips.delete(id);
+    this.routes.count(trip.route, -1);
+    this.drivers.count(trip.driver, -1);
+    for (const day of listDays(trip)) {
+      const sheet = this.sheets.get(day)!;
+      sheet.remove(trip);
+      if (sheet.tripCount === 0) this.sheets.delete(day);
+    }
+  }
+}
