@@ -8,6 +8,7 @@ import { StartupError, type Settings } from './config/settings';
 import { openApp, type OpenApp } from './open-app';
 import { openGateway } from './realtime/gateway';
 import { createHttpApp } from './router/http-app';
+import { startTripFeed } from './service/trip-feed-service';
 
 /** Longer than a proxy's usual 60 s, so that it never reuses a connection that we are closing. */
 const KEEP_ALIVE_MS = 65_000;
@@ -17,6 +18,7 @@ const DRAIN_MS = 10_000;
 const STARTUP_STEPS: ((app: AppContext) => unknown)[] = [
   // One step a line.
   openGateway,
+  startTripFeed,
 ];
 
 async function listen(app: AppContext): Promise<void> {

@@ -3,10 +3,17 @@ import { MINUTE_MS, SECOND_MS } from '@carpool/domain/utils/duration';
 import { sendDueLetters } from '../service/delivery-service';
 import { dropUndecidedChecks } from '../service/identity-service';
 import { eraseExpiredRecords } from '../service/retention-service';
+import { erasePastRouteAlerts, fireRouteAlerts } from '../service/route-alert-service';
+import { extendDueSeries } from '../service/series-service';
+import { pruneChangeLog } from '../service/trip-feed-service';
 import type { Job } from './sweep';
 
 export const JOBS: Job[] = [
   { name: 'drop-undecided-identity-checks', everyMs: 10 * MINUTE_MS, run: dropUndecidedChecks },
   { name: 'erase-expired-records', everyMs: 10 * MINUTE_MS, run: eraseExpiredRecords },
+  { name: 'extend-series', everyMs: MINUTE_MS, run: extendDueSeries },
+  { name: 'fire-route-alerts', everyMs: 5 * SECOND_MS, run: fireRouteAlerts },
+  { name: 'erase-past-route-alerts', everyMs: 10 * MINUTE_MS, run: erasePastRouteAlerts },
+  { name: 'prune-change-log', everyMs: MINUTE_MS, run: pruneChangeLog },
   { name: 'send-letters', everyMs: SECOND_MS, run: sendDueLetters },
 ];

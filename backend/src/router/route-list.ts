@@ -3,10 +3,12 @@ import { accountRoutes } from './account-router';
 import { installationRoutes } from './installation-router';
 import { placeRoutes } from './place-router';
 import type { Route } from './route';
+import { tripRoutes } from './trip-router';
 
 export const ROUTES: Route[] = [
   // One table a line.
   ...placeRoutes,
+  ...tripRoutes,
   ...accountRoutes,
   ...installationRoutes,
 ];

@@ -1,0 +1,39 @@
+// Published trips for tests and benchmarks, made through the API.
+import type { RequestOf } from '@carpool/domain/contracts/contract';
+import { getDirectionsContract } from '@carpool/domain/contracts/place-contract';
+import { readClockContract } from '@carpool/domain/contracts/sandbox-contract';
+import { publishTripContract, type Trip } from '@carpool/domain/contracts/trip-contract';
+import { addVehicleContract, MAX_SEATS } from '@carpool/domain/contracts/vehicle-contract';
+import { toDate, toDay } from '@carpool/domain/utils/calendar-day';
+import { toLocalDate } from '../src/utils/zoned-time';
+import type { ApiClient, UserClient } from './api-client';
+
+export type TripRequest = RequestOf<typeof publishTripContract>;
+
+/** A date some days after the sandbox's today in Montréal. */
+export async function findDateAhead(client: ApiClient, days: number): Promise<string> {
+  const { now } = await client.call(readClockContract, {});
+  return toDate(toDay(toLocalDate(new Date(now), 'America/Toronto')) + days);
+}
+
+/** By default Montréal→Québec in three days at 08:00, three seats at the suggested price, in a newly added car. */
+export async function draftTrip(driver: UserClient, changes: Partial<TripRequest> = {}): Promise<TripRequest> {
+  const { originId = 'montreal-qc', destId = 'quebec-qc', stopIds = [] } = changes;
+  const car = { make: 'Toyota', model: 'Sienna', colour: 'Grey', plate: 'ABC 123', seats: MAX_SEATS };
+  const places = [originId, ...stopIds, destId];
+  return {
+    originId,
+    destId,
+    time: '08:00',
+    seatsTotal: 3,
+    ...changes,
+    vehicleId: changes.vehicleId ?? (await driver.call(addVehicleContract, car)).id,
+    date: changes.date ?? (await findDateAhead(driver, 3)),
+    seatPriceCents: changes.seatPriceCents ?? (await driver.call(getDirectionsContract, { places })).suggestedCents,
+  };
+}
+
+/** For a series, its first trip. */
+export async function publishTrip(driver: UserClient, changes: Partial<TripRequest> = {}): Promise<Trip> {
+  return (await driver.call(publishTripContract, await draftTrip(driver, changes))).trips[0]!;
+}

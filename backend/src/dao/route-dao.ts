@@ -1,0 +1,36 @@
+// Routes, stored once each and never changed.
+import type { Prisma, Route as RouteRow } from '../generated/client';
+import type { Route } from '../geo/geo-types';
+import type { StoredCall } from '../matching/indexed-route';
+import type { Db } from './database';
+
+export interface NewRoute {
+  fingerprint: string;
+  plan: Route;
+  calls: StoredCall[];
+}
+
+export const readPlan = (json: Prisma.JsonValue): Route => json as unknown as Route;
+export const writePlan = (plan: Route): Prisma.InputJsonValue => plan as unknown as Prisma.InputJsonValue;
+export const readCalls = (row: Pick<RouteRow, 'calls'>): StoredCall[] => row.calls as StoredCall[];
+
+export async function findRouteId(db: Db, fingerprint: string): Promise<number | undefined> {
+  return (await db.route.findUnique({ where: { fingerprint }, select: { id: true } }))?.id;
+}
+
+/** Gives the id of the same route if someone else stored it first. */
+export async function insertRoute(db: Db, { fingerprint, plan, calls }: NewRoute): Promise<number> {
+  const [row] = await db.$queryRaw<{ id: number }[]>`
+    INSERT INTO routes (fingerprint, distance_m, plan, calls)
+    VALUES (${fingerprint}, ${plan.distanceM}, ${JSON.stringify(plan)}::json, ${JSON.stringify(calls)}::json)
+    ON CONFLICT (fingerprint) DO UPDATE SET fingerprint = excluded.fingerprint
+    RETURNING id`;
+  return row!.id;
+}
+
+export async function findRouteCalls(db: Db, ids: number[]): Promise<{ id: number; calls: StoredCall[] }[]> {
+  // As text, since the client would walk every number of a parsed value.
+  const rows = await db.$queryRaw<{ id: number; calls: string }[]>`
+    SELECT id, calls::text FROM routes WHERE id = ANY (${ids}::integer[])`;
+  return rows.map(({ id, calls }) => ({ id, calls: JSON.parse(calls) as StoredCall[] }));
+}

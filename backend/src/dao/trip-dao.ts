@@ -1,0 +1,125 @@
+// Trips as their drivers publish and change them.
+import { LIVE_STATUSES } from '@carpool/domain/rules/booking-rules';
+import { Prisma, type Trip as TripColumns } from '../generated/client';
+import type { Route } from '../geo/geo-types';
+import { lockKey, type Db } from './database';
+import { writePlan } from './route-dao';
+import { PERSON_COLUMNS } from './user-dao';
+
+const WITH_DETAILS = {
+  driver: { select: PERSON_COLUMNS },
+  vehicle: true,
+  route: true,
+  bookings: {
+    where: { status: { in: [...LIVE_STATUSES, 'completed'] } },
+    select: {
+      id: true,
+      passengerId: true,
+      status: true,
+      pickupPlaceId: true,
+      dropoffPlaceId: true,
+      pickupAt: true,
+      dropoffAt: true,
+      promisedPickupAt: true,
+      toldPickupAt: true,
+    },
+  },
+} satisfies Prisma.TripInclude;
+
+/** Its `bookings` are the requested, confirmed and completed ones. */
+export type TripRow = Prisma.TripGetPayload<{ include: typeof WITH_DETAILS }>;
+export type TripBooking = TripRow['bookings'][number];
+
+/** What a single trip and a series have in common. */
+export type Terms = Pick<
+  TripColumns,
+  'driverId' | 'vehicleId' | 'routeId' | 'seatsTotal' | 'seatPriceCents' | 'tollCents' | 'prefs' | 'maxDetourMin'
+>;
+export type Timetable = Pick<TripColumns, 'originId' | 'destId' | 'departAt' | 'arriveAt'>;
+export type NewTrip = Terms & Timetable & Partial<Pick<TripColumns, 'seriesId' | 'seriesDate'>>;
+export type LockedTrip = TripColumns & { isBooked: boolean };
+
+export function findTrip(db: Db, id: string): Promise<TripRow | null> {
+  return db.trip.findUnique({ where: { id }, include: WITH_DETAILS });
+}
+
+export function findTrips(db: Db, ids: string[]): Promise<TripRow[]> {
+  return db.trip.findMany({ where: { id: { in: ids } }, include: WITH_DETAILS, orderBy: { departAt: 'asc' } });
+}
+
+export async function hasTrip(db: Db, id: string): Promise<boolean> {
+  return (await db.trip.count({ where: { id } })) > 0;
+}
+
+/** Makes a driver's publishing and editing take turns, so that two requests can't both find the same hours free. */
+export function lockSchedule(db: Db, driverId: string): Promise<void> {
+  return lockKey(db, `schedule:${driverId}`);
+}
+
+/** The driver's trips that are yet to end and are on the road at some time between two instants. */
+export function findScheduledTrips(
+  db: Db,
+  driverId: string,
+  from: Date,
+  to: Date,
+): Promise<(Timetable & { id: string })[]> {
+  return db.trip.findMany({
+    where: { driverId, status: { in: ['open', 'full', 'started'] }, departAt: { lt: to }, arriveAt: { gt: from } },
+    select: { id: true, originId: true, destId: true, departAt: true, arriveAt: true },
+  });
+}
+
+/** Keeps holds and bookings of these trips waiting until the transaction ends. */
+export async function lockTrips(db: Db, driverId: string, ids: string[]): Promise<LockedTrip[]> {
+  await db.$executeRaw`
+    SELECT FROM trips WHERE id = ANY (${ids}::uuid[]) AND driver_id = ${driverId}::uuid ORDER BY id FOR NO KEY UPDATE`;
+  const rows = await db.trip.findMany({
+    where: { id: { in: ids }, driverId },
+    include: { bookings: { where: { status: { in: LIVE_STATUSES } }, select: { id: true } } },
+  });
+  return rows.map(({ bookings, ...trip }) => ({ ...trip, isBooked: bookings.length > 0 }));
+}
+
+export async function insertTrips(db: Db, trips: NewTrip[], createdAt: Date): Promise<string[]> {
+  const data = trips.map((trip) => ({ ...trip, createdAt }));
+  return (await db.trip.createManyAndReturn({ data, select: { id: true } })).map(({ id }) => id);
+}
+
+async function deleteHolds(db: Db, tripIds: string[]): Promise<void> {
+  await db.$executeRaw`
+    WITH claims AS (DELETE FROM seat_claims WHERE trip_id = ANY (${tripIds}::uuid[]) RETURNING owner_id)
+    DELETE FROM holds WHERE id IN (SELECT owner_id FROM claims)`;
+}
+
+/** For a trip with no live booking. Holds survive a new price or time, but not a new route or fewer seats. */
+export async function replaceTrip(db: Db, old: LockedTrip, trip: Terms & Timetable): Promise<void> {
+  if (trip.routeId !== old.routeId || trip.seatsTotal < old.seatsTotal) await deleteHolds(db, [old.id]);
+  await db.trip.updateMany({ where: { id: old.id }, data: { ...trip, version: { increment: 1 } } });
+}
+
+/** Cancels unbooked trips of a series, and frees their days in case the series takes them up again. */
+export async function withdrawTrips(db: Db, ids: string[], cancelledAt: Date): Promise<void> {
+  await deleteHolds(db, ids);
+  await db.trip.updateMany({
+    where: { id: { in: ids } },
+    data: { status: 'cancelled', cancelledAt, seriesDate: null },
+  });
+}
+
+export interface Driven {
+  addedPlaceIds: string[];
+  arriveAt: Date;
+  plan: Route | null;
+}
+
+export async function updateDriven(db: Db, id: string, { plan, ...columns }: Driven): Promise<void> {
+  await db.trip.updateMany({ where: { id }, data: { ...columns, drivenPlan: plan ? writePlan(plan) : Prisma.DbNull } });
+}
+
+export async function updateBookingTimes(
+  db: Db,
+  id: string,
+  data: { pickupAt: Date; dropoffAt: Date; toldPickupAt?: Date },
+): Promise<void> {
+  await db.booking.updateMany({ where: { id }, data });
+}
