@@ -41,3 +41,7 @@ export async function deleteRouteAlert(db: Db, userId: string, id: string): Prom
 export async function deleteAlertsBefore(db: Db, date: string): Promise<void> {
   await db.routeAlert.deleteMany({ where: { date: { lt: date } } });
 }
+
+export async function deleteAlertsOf(db: Db, userId: string): Promise<void> {
+  await db.routeAlert.deleteMany({ where: { userId } });
+}
