@@ -105,12 +105,7 @@ export const listThreadsContract = defineContract({
       .pipe(z.tuple([instantField, idField]))
       .optional(),
   }),
-  output: z.object({
-    threads: z.array(threadSchema),
-    nextCursor: z.string().nullable(),
-    /** Over all threads, on any page. */
-    unread: z.int(),
-  }),
+  output: z.object({ threads: z.array(threadSchema), nextCursor: z.string().nullable() }),
 });
 
 export const getThreadContract = defineContract({

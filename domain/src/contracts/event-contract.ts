@@ -44,8 +44,8 @@ export const renewSessionEvent = {
   output: nothing,
 } satisfies EventContract;
 
-/** The chat's events from the server, with their payloads. */
-export interface ChatEvents {
+/** Events from the server, with their payloads. */
+export interface ServerEvents {
   'message:new': Message;
   'message:read': ReadMark;
   'message:typing': { threadId: string; userId: string };

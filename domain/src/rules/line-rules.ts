@@ -33,8 +33,9 @@ const WORDING: Record<Line['code'], Text> = {
   },
 };
 
-export function describeLine({ code, pickupAt = '', amountCents = 0 }: Line, language: Language): string {
+export function describeLine(
+{ code, pickupAt, amountCents = 0 }: Line, language: Language, formatTime = (iso: string): string => iso.slice(11, 16)): string {
   return WORDING[code][language]
-    .replace('{time}', pickupAt.slice(11, 16))
+    .replace('{time}', () => (pickupAt ? formatTime(pickupAt) : ''))
     .replace('{amount}', () => formatCents(amountCents, language));
 }

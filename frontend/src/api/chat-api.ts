@@ -1,0 +1,49 @@
+// Runs the chat client on this device's socket, storage and network state.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { startChatClient, type ChatClient } from '../chat/chat-client';
+import { eraseChats } from '../chat/chat-storage';
+import { useLanguageStore } from '../store/language-store';
+import { onSignOut } from '../store/session-store';
+import { call } from './client';
+import { queryClient } from './queries';
+import { link } from './realtime';
+
+onSignOut(() => void eraseChats(AsyncStorage));
+
+/** A booking line can change trips, seats, promos and earnings, so whatever is on screen is read again. */
+const refreshScreens = (): void => void queryClient.invalidateQueries();
+
+/** Starting afresh skips the wait between retries, and tells the server the current language. */
+function reconnect(): void {
+  link.close();
+  if (onlineManager.isOnline()) link.open();
+}
+
+export async function connectChat(userId: string): Promise<ChatClient> {
+  const chat = await startChatClient({ userId, link, call, createId: randomUUID, keyValues: AsyncStorage });
+  let wasCutOff = false;
+  const subscriptions = [
+    onlineManager.subscribe(reconnect),
+    useLanguageStore.subscribe(reconnect),
+    focusManager.subscribe((isFocused) => {
+      if (!isFocused) return;
+      if (chat.store.getState().connected) void chat.refreshInbox();
+      else reconnect();
+    }),
+    link.on('message:new', ({ line }) => line?.bookingId && refreshScreens()),
+    link.on('threads:changed', refreshScreens),
+    link.on('disconnect', () => (wasCutOff = true)),
+    link.on('connect', () => wasCutOff && refreshScreens()),
+  ];
+  reconnect();
+  return {
+    ...chat,
+    stop() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      chat.stop();
+      link.close();
+    },
+  };
+}

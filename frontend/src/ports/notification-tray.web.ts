@@ -1,0 +1,3 @@
+// A browser gets no system notifications: its banner waits in the page instead.
+
+export const notificationTray = null;
