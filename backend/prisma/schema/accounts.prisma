@@ -48,10 +48,11 @@ model User {
   deletedAt       DateTime? @map("deleted_at") @db.Timestamptz
   createdAt       DateTime  @map("created_at") @db.Timestamptz
 
-  marks    UserMark[]
-  sessions Session[]
-  trips    Trip[]
-  reviews  Review[]
+  marks     UserMark[]
+  blockedBy Block[]
+  sessions  Session[]
+  trips     Trip[]
+  reviews   Review[]
 
   bookings       Booking[] @relation("passenger")
   drivenBookings Booking[] @relation("driver")

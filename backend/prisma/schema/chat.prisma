@@ -52,6 +52,7 @@ model Block {
   blockerId String   @map("blocker_id") @db.Uuid
   blockedId String   @map("blocked_id") @db.Uuid
   createdAt DateTime @map("created_at") @db.Timestamptz
+  blocked   User     @relation(fields: [blockedId], references: [id])
 
   @@id([blockerId, blockedId])
   @@map("blocks")

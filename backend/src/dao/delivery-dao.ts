@@ -7,8 +7,10 @@ const OUTBOX_PAGE = 500;
 
 export type QueuedMessage = OutgoingMessage & { id: bigint; tries: number };
 
-export async function insertDelivery(db: Db, { to, subject, body }: OutgoingMessage, urgent: boolean): Promise<void> {
-  await db.delivery.createMany({ data: [{ recipient: to, subject, body, urgent }] });
+export async function insertDeliveries(db: Db, messages: OutgoingMessage[], urgent: boolean): Promise<void> {
+  await db.delivery.createMany({
+    data: messages.map(({ to, subject, body }) => ({ recipient: to, subject, body, urgent })),
+  });
 }
 
 /** Takes due messages and books their next try, a minute away at first and twice as far each time. */

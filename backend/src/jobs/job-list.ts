@@ -2,6 +2,7 @@
 import { MINUTE_MS, SECOND_MS } from '@carpool/domain/utils/duration';
 import { sendDueLetters } from '../service/delivery-service';
 import { dropUndecidedChecks } from '../service/identity-service';
+import { sendDueNotices } from '../service/notice-service';
 import { eraseExpiredRecords } from '../service/retention-service';
 import { erasePastRouteAlerts, fireRouteAlerts } from '../service/route-alert-service';
 import { extendDueSeries } from '../service/series-service';
@@ -15,5 +16,6 @@ export const JOBS: Job[] = [
   { name: 'fire-route-alerts', everyMs: 5 * SECOND_MS, run: fireRouteAlerts },
   { name: 'erase-past-route-alerts', everyMs: 10 * MINUTE_MS, run: erasePastRouteAlerts },
   { name: 'prune-change-log', everyMs: MINUTE_MS, run: pruneChangeLog },
+  { name: 'send-chat-notices', everyMs: 15 * SECOND_MS, run: sendDueNotices },
   { name: 'send-letters', everyMs: SECOND_MS, run: sendDueLetters },
 ];

@@ -1,6 +1,6 @@
 // The Socket.IO server, and how services reach the devices of a user or of the agents.
 import { createAdapter } from '@socket.io/redis-adapter';
-import { Server } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import type { RedisPair } from '../utils/bus';
 import type { Viewer } from '../utils/viewer';
 
@@ -13,6 +13,10 @@ export interface Realtime {
   io: Server;
   toUsers(userIds: string[], event: string, payload: unknown): void;
   toAgents(event: string, payload: unknown): void;
+  /** Reaches an agent who is also that user only once. */
+  toUserAndAgents(userId: string, event: string, payload: unknown): void;
+  /** The user's sockets on this process. */
+  findLocalSockets(userId: string): Socket[];
   /** Closes the sockets of one session, or with no `sessionId` all of the user's, on every process. */
   disconnect(userId: string, sessionId?: string): void;
 }
@@ -31,6 +35,9 @@ export function createRealtime(redis: RedisPair | null, corsOrigins: string[]): 
       if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
     },
     toAgents: (event, payload) => io.to(AGENTS_ROOM).emit(event, payload),
+    toUserAndAgents: (userId, event, payload) => io.to([userRoom(userId), AGENTS_ROOM]).emit(event, payload),
+    findLocalSockets: (userId) =>
+      [...(io.sockets.adapter.rooms.get(userRoom(userId)) ?? [])].flatMap((id) => io.sockets.sockets.get(id) ?? []),
     disconnect: (userId, sessionId) =>
       io.in(sessionId ? sessionRoom(sessionId) : userRoom(userId)).disconnectSockets(true),
   };

@@ -1,5 +1,6 @@
 // Every route of the API. Express tries them in this order, so the busiest tables come first.
 import { accountRoutes } from './account-router';
+import { chatRoutes } from './chat-router';
 import { installationRoutes } from './installation-router';
 import { placeRoutes } from './place-router';
 import type { Route } from './route';
@@ -9,6 +10,7 @@ export const ROUTES: Route[] = [
   // One table a line.
   ...placeRoutes,
   ...tripRoutes,
+  ...chatRoutes,
   ...accountRoutes,
   ...installationRoutes,
 ];

@@ -3,7 +3,7 @@ import { noSms } from '@carpool/domain/refusals/account-refusals';
 import type { Language, Text } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
 import type { Db } from '../dao/database';
-import { claimDeliveries, deleteDelivery, insertDelivery, type QueuedMessage } from '../dao/delivery-dao';
+import { claimDeliveries, deleteDelivery, insertDeliveries, type QueuedMessage } from '../dao/delivery-dao';
 import { findUser } from '../dao/user-dao';
 import { isEmail, normaliseContact } from '../utils/contact';
 
@@ -26,9 +26,9 @@ export function readReachableContact(app: AppContext, typed: string, field: stri
 }
 
 export function queueLetter(db: Db, to: string, language: Language, letter: Letter): Promise<void> {
-  return insertDelivery(
+  return insertDeliveries(
     db,
-    { to, subject: letter.subject[language], body: letter.body[language] },
+    [{ to, subject: letter.subject[language], body: letter.body[language] }],
     letter.urgent ?? false,
   );
 }

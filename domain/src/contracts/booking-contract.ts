@@ -7,7 +7,7 @@ import { placeSchema } from './place-contract';
 import { tripSchema } from './trip-contract';
 import { ROLES, personSchema } from './user-contract';
 
-const bookingStatusSchema = z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'refunded']);
+export const bookingStatusSchema = z.enum(['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'refunded']);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 const endingSchema = z.enum([

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_CHARACTERS, isBlank } from '../rules/message-rules';
 import { because } from '../utils/validation';
+import { bookingStatusSchema } from './booking-contract';
 import { byId, defineContract } from './contract';
 import { charactersField, idField, instantField, queryNumber } from './fields';
 import { placeSchema } from './place-contract';
@@ -35,7 +36,7 @@ const BOOKING_LINE_CODES = [
 export type BookingLineCode = (typeof BOOKING_LINE_CODES)[number];
 
 const lineSchema = z.object({
-  code: z.enum([...BOOKING_LINE_CODES, 'automatic_reply']),
+  code: z.enum([...BOOKING_LINE_CODES, 'automatic_reply', 'erased']),
   tripId: z.uuid().optional(),
   bookingId: z.uuid().optional(),
   /** With `pickup_moved`: the new time, at the pickup's offset. */
@@ -66,7 +67,7 @@ export type Message = z.infer<typeof messageSchema>;
 /** The booking that a trip thread is about: a live one if there is any, otherwise the latest. */
 const rideSchema = z.object({
   bookingId: z.uuid(),
-  status: z.string(),
+  status: bookingStatusSchema,
   /** The reader's part in it. */
   role: z.enum(['driver', 'passenger']),
   pickup: placeSchema,

@@ -27,6 +27,7 @@ const WORDING: Record<Line['code'], Text> = {
     fr: 'Le passager a signalé l’absence du conducteur',
   },
   refunded: { en: 'Support refunded {amount} to the passenger', fr: 'Le soutien a remboursé {amount} au passager' },
+  erased: { en: 'Message erased with its author’s account', fr: 'Message effacé avec le compte de son auteur' },
   automatic_reply: {
     en: 'Automatic reply: we have your message, and an agent will answer here. In an emergency, call 911.',
     fr: 'Réponse automatique : nous avons bien reçu votre message et un agent vous répondra ici. En cas d’urgence, composez le 911.',
@@ -34,7 +35,10 @@ const WORDING: Record<Line['code'], Text> = {
 };
 
 export function describeLine(
-{ code, pickupAt, amountCents = 0 }: Line, language: Language, formatTime = (iso: string): string => iso.slice(11, 16)): string {
+  { code, pickupAt, amountCents = 0 }: Line,
+  language: Language,
+  formatTime = (iso: string): string => iso.slice(11, 16),
+): string {
   return WORDING[code][language]
     .replace('{time}', () => (pickupAt ? formatTime(pickupAt) : ''))
     .replace('{amount}', () => formatCents(amountCents, language));

@@ -1,0 +1,34 @@
+// Blocks and reports.
+import type { Prisma } from '../generated/client';
+import type { Db } from './database';
+import { PERSON_COLUMNS, type PersonRow } from './user-dao';
+
+export interface BlockKey {
+  blockerId: string;
+  blockedId: string;
+}
+
+export function countOtherBlocks(db: Db, { blockerId, blockedId }: BlockKey): Promise<number> {
+  return db.block.count({ where: { blockerId, blockedId: { not: blockedId } } });
+}
+
+export async function insertBlock(db: Db, key: BlockKey, createdAt: Date): Promise<void> {
+  await db.block.createMany({ data: [{ ...key, createdAt }], skipDuplicates: true });
+}
+
+export async function deleteBlock(db: Db, where: BlockKey): Promise<boolean> {
+  return (await db.block.deleteMany({ where })).count > 0;
+}
+
+export async function findBlockedPeople(db: Db, blockerId: string): Promise<PersonRow[]> {
+  const blocks = await db.block.findMany({
+    where: { blockerId, blocked: { deletedAt: null } },
+    orderBy: { createdAt: 'desc' },
+    select: { blocked: { select: PERSON_COLUMNS } },
+  });
+  return blocks.map(({ blocked }) => blocked);
+}
+
+export function insertReport(db: Db, data: Prisma.ReportUncheckedCreateInput): Promise<{ id: string }> {
+  return db.report.create({ data, select: { id: true } });
+}
