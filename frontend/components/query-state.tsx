@@ -11,16 +11,17 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
-type AnyQuery = Pick<UseQueryResult, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
+export type Loading<Data> = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+  data: Data | undefined;
   refetch: Refetch;
 };
 
-interface QueryStateProps<Query extends AnyQuery> {
+interface QueryStateProps<Query extends Loading<unknown>> {
   query: Query;
   children: (data: Exclude<Query['data'], undefined>) => ReactNode;
 }
 
-export function QueryState<Query extends AnyQuery>({ query, children }: QueryStateProps<Query>): ReactElement {
+export function QueryState<Query extends Loading<unknown>>({ query, children }: QueryStateProps<Query>): ReactElement {
   const { t } = useI18n();
   const { data, error, isPaused, isFetching, refetch } = query;
   useRefetchOnReturn(refetch);

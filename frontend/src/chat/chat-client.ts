@@ -29,7 +29,11 @@ export interface ChatClient
 }
 
 /** Resolves once storage has been read. Open the link after that. */
-export async function startChatClient({ keyValues, pollMs = MINUTE_MS, ...settings }: ChatSettings): Promise<ChatClient> {
+export async function startChatClient({
+  keyValues,
+  pollMs = MINUTE_MS,
+  ...settings
+}: ChatSettings): Promise<ChatClient> {
   const { userId, link } = settings;
   const storage = createChatStorage(keyValues, userId);
   const kept = await storage.load();

@@ -45,7 +45,8 @@ export function createChatOutbox(
       onStored(reply.data);
       return discard(outgoing);
     }
-    if (reply && !PASSING_REFUSALS.includes(reply.error.code)) return keep({ ...outgoing, refusal: reply.error.message });
+    if (reply && !PASSING_REFUSALS.includes(reply.error.code))
+      return keep({ ...outgoing, refusal: reply.error.message });
     const waitSec = Number(reply?.error.details?.retryAfterSec ?? 0.5);
     await new Promise((resolve) => setTimeout(resolve, waitSec * SECOND_MS));
   }
@@ -66,7 +67,8 @@ export function createChatOutbox(
     retry: queue,
     send: (threadId, body) => queue({ threadId, body, clientId: createId() }),
     flush() {
-      for (const threadId of new Set(store.getState().outbox.map((outgoing) => outgoing.threadId))) void drain(threadId);
+      for (const threadId of new Set(store.getState().outbox.map((outgoing) => outgoing.threadId)))
+        void drain(threadId);
     },
   };
 }

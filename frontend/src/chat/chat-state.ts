@@ -13,7 +13,7 @@ export interface Outgoing extends Send {
 export interface ChatState {
   connected: boolean;
   /** Why the Inbox could not be fetched last time, if so. */
-  inboxError: unknown;
+  inboxError: Error | null;
   /** Null once every page of the Inbox is loaded. */
   inboxCursor: string | null | undefined;
   threads: Record<string, Thread | undefined>;

@@ -91,8 +91,8 @@ export function createChatSync({ userId, link, call, store }: ChatContext): Chat
       store.setState({ inboxError: null });
       // Fetched ahead of being opened, so that they can be read where there is no signal.
       for (const { id } of threads) await catchUp(id);
-    } catch (inboxError) {
-      store.setState({ inboxError });
+    } catch (error) {
+      store.setState({ inboxError: error as Error });
     }
   });
 

@@ -1,6 +1,6 @@
 // The Inbox's rows, and the state of their loading.
 import type { Message, Thread } from '@carpool/domain/contracts/chat-contract';
-import type { Query } from '@/components/query-state';
+import type { Loading } from '@/components/query-state';
 import { countUnread, listThreads, listUnsent, type Outgoing } from '../chat/chat-state';
 import { useChat, useChatState } from './use-chat';
 import { useOnline } from './use-online';
@@ -14,7 +14,7 @@ export interface InboxRow {
   unread: number;
 }
 
-export function useInbox(): Query<InboxRow[]> {
+export function useInbox(): Loading<InboxRow[]> {
   const chat = useChat();
   const state = useChatState((whole) => whole);
   const rows = listThreads(state)

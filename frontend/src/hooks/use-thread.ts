@@ -3,13 +3,13 @@ import type { Thread } from '@carpool/domain/contracts/chat-contract';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import type { Query } from '@/components/query-state';
+import type { Loading } from '@/components/query-state';
 import { TRANSIENT } from '../api/queries';
 import { listUnsent } from '../chat/chat-state';
 import { toTimeline, type TimelineRow } from '../utils/timeline';
 import { useChat, useChatState } from './use-chat';
 
-export function useThread(id: string): Query<Thread> {
+export function useThread(id: string): Loading<Thread> {
   const chat = useChat();
   const thread = useChatState(({ threads }) => threads[id]);
   const messages = useChatState((state) => state.messages[id]);

@@ -5,6 +5,10 @@ import type { ComponentType } from 'react';
 // bookings and money
 
 // chat
+import { BlockedPage } from '../pages/blocked/blocked';
+import { InboxPage } from '../pages/inbox/inbox';
+import { SupportPage } from '../pages/support/support';
+import { ThreadPage } from '../pages/thread/thread';
 
 // safety
 
@@ -26,7 +30,7 @@ export const TAB_PAGES: { [Name in keyof TabParams]?: ComponentType<PageProps<Na
 
   // Trips
 
-  // Inbox
+  Inbox: InboxPage,
 
   Profile: ProfilePage,
 };
@@ -37,6 +41,9 @@ export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: Compo
   // bookings and money
 
   // chat
+  Thread: ThreadPage,
+  Support: SupportPage,
+  Blocked: BlockedPage,
 
   // safety
 

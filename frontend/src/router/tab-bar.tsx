@@ -11,6 +11,7 @@ import { CountBadge } from '@/components/badge';
 import { Icon, type LucideIcon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
+import { useUnreadTotal } from '../hooks/use-chat';
 import { useI18n } from '../i18n/i18n';
 import { cx } from '../utils/class-names';
 import type { TabParams } from './routes';
@@ -25,7 +26,7 @@ export const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useI18n();
-  const unread = 0;
+  const unread = useUnreadTotal();
   return (
     <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {

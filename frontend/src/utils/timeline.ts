@@ -6,10 +6,7 @@ import { dateOf, toPhoneTime } from './calendar';
 export type Delivery = 'pending' | 'refused' | 'sent' | 'read';
 
 export type TimelineRow = { key: string } & (
-  | { kind: 'day'; date: string }
-  | { kind: 'unread' }
-  | { kind: 'line'; message: Message }
-  | BubbleRow
+  { kind: 'day'; date: string } | { kind: 'unread' } | { kind: 'line'; message: Message } | BubbleRow
 );
 
 export interface BubbleRow {

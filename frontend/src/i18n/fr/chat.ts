@@ -50,7 +50,8 @@ export const chat: typeof english = {
   copy: 'Copier',
   copied: 'Copié',
   delete: 'Supprimer',
-  payInApp: 'Les trajets se paient dans l’appli. En argent comptant ou par virement, il n’y a ni remboursement ni protection.',
+  payInApp:
+    'Les trajets se paient dans l’appli. En argent comptant ou par virement, il n’y a ni remboursement ni protection.',
   seeProfile: 'Voir le profil de %{name}',
   reportOrBlock: 'Signaler ou bloquer',
   open: 'Ouvrir',

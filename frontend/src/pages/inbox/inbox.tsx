@@ -38,7 +38,11 @@ export function InboxPage(): ReactElement {
             data={rows}
             keyExtractor={({ thread }) => thread.id}
             renderItem={({ item }) => (
-              <ThreadRow row={item} today={today} onPress={() => navigation.navigate('Thread', { id: item.thread.id })} />
+              <ThreadRow
+                row={item}
+                today={today}
+                onPress={() => navigation.navigate('Thread', { id: item.thread.id })}
+              />
             )}
             contentContainerClassName="grow gap-2 p-4"
             ListFooterComponent={rows.length === 1 ? noTrips : null}

@@ -38,7 +38,12 @@ export function MessageActions({ row, onReport, onClose }: MessageActionsProps):
       <MenuGroup>
         <MenuRow icon={Copy} label={t('chat.copy')} onPress={closing(copy)} />
         {message && !delivery && onReport && (
-          <MenuRow icon={Flag} tone="amber" label={t('chat.report.message')} onPress={closing(() => onReport(message))} />
+          <MenuRow
+            icon={Flag}
+            tone="amber"
+            label={t('chat.report.message')}
+            onPress={closing(() => onReport(message))}
+          />
         )}
         {outgoing && isHeldBack && (
           <MenuRow icon={Trash} tone="red" label={t('chat.delete')} onPress={closing(() => chat.discard(outgoing))} />

@@ -71,7 +71,11 @@ export function MessageList({ thread, onReport }: MessageListProps): ReactElemen
         data={rows}
         initialNumToRender={25}
         renderItem={({ item }) =>
-          item.kind === 'bubble' ? <Bubble row={item} onChoose={setChosen} /> : <TimelineMarker row={item} today={today} />
+          item.kind === 'bubble' ? (
+            <Bubble row={item} onChoose={setChosen} />
+          ) : (
+            <TimelineMarker row={item} today={today} />
+          )
         }
         contentContainerClassName="px-3 py-2"
         keyboardShouldPersistTaps="handled"
