@@ -31,7 +31,7 @@ const project = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  globalSetup: './jest/start-sandbox.js',
+  globalSetup: './jest/start-sandbox.mjs',
   globalTeardown: './jest/stop-sandbox.js',
   projects: [project('ios'), project('android')],
 };

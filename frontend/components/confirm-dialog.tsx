@@ -33,7 +33,7 @@ export function ConfirmDialog(): ReactElement | null {
   const question = useQuestion();
   if (!question) return null;
   return (
-    <View className="absolute inset-0 items-center justify-center bg-black/50 p-6">
+    <View className="pointer-events-auto absolute inset-0 items-center justify-center bg-black/50 p-6">
       <AlertDialog.Root open onOpenChange={() => answer(false)} style={{ width: '100%', maxWidth: 380 }}>
         <AlertDialog.Content>
           <View className="gap-2 rounded-3xl bg-card p-5">

@@ -1,5 +1,5 @@
-// Turns links into pages and back: `/app/trip/…` on the web, `carpool://trip/…` on a phone.
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+// Turns links into pages and back: `/app/trip/…` on the web, `carpool://app/trip/…` on a phone.
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { onSignOut } from '../store/session-store';
@@ -8,9 +8,7 @@ import { PATHS, type StackParams } from './routes';
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/')],
   // A page opened by a link gets the tabs under it, so that Back leads somewhere.
-  config: { initialRouteName: 'Tabs', screens: PATHS },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?app\b/, ''), config),
-  getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
+  config: { path: 'app', initialRouteName: 'Tabs', screens: PATHS },
 };
 
 /** Makes the navigator start at Search the next time that it mounts. */

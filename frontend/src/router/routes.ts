@@ -52,7 +52,7 @@ export type StackParams = {
 };
 
 export const PATHS: PathConfigMap<StackParams> = {
-  Tabs: { screens: { Search: '', Trips: 'trips', Publish: 'publish', Inbox: 'inbox', Profile: 'profile' } },
+  Tabs: { screens: { Search: 'search', Trips: 'trips', Publish: 'publish', Inbox: 'inbox', Profile: 'profile' } },
 
   Results: 'results',
   TripDetail: 'trip/:id',
