@@ -5,7 +5,7 @@ import type { PointIndex } from '../../src/geo/point-index';
 import { connectByStreets } from './attach-places';
 import { connect, createVertex, type Link, type Vertex } from './road-mesh';
 
-const MAX_TERMINAL_GAP_M = 12_000;
+const MAX_TERMINAL_GAP_M = 5000;
 const MAX_GATE_GAP_M = 3000;
 
 export function addFerries(roads: PointIndex<Vertex>): void {

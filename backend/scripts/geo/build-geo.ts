@@ -7,7 +7,7 @@ import { PointIndex } from '../../src/geo/point-index';
 import { addFerries, markTolls } from './add-charges';
 import { attachPlace } from './attach-places';
 import { contractMesh } from './contract-mesh';
-import { placeHighwayPoints, placeListedPoints, type Placed } from './derive-meeting-points';
+import { placeListedPoints, placeRoadsidePoints, type Placed } from './derive-meeting-points';
 import { drawBaseMap } from './draw-base-map';
 import { readInput } from './input-files';
 import { joinRoads } from './join-roads';
@@ -28,7 +28,7 @@ function writeGeoFile<File extends keyof GeoFiles>(name: File, content: GeoFiles
 function placeTown(town: PlaceRecord, roads: PointIndex<Vertex>): Placed {
   const vertex = createVertex(town);
   const population = town.kind === 'city' ? (town.population ?? 0) : 0;
-  attachPlace(vertex, roads, Math.max(MIN_STREET_REACH_M, estimateRadiusM(population, 'centre') / 2));
+  attachPlace(vertex, roads, Math.max(MIN_STREET_REACH_M, estimateRadiusM(population, 'centre') / 3));
   const offRoadM = Math.round(Math.min(...vertex.links.map(({ ends }) => measureM(...ends))));
   return { record: offRoadM > NOTABLE_OFF_ROAD_M && offRoadM < Infinity ? { ...town, offRoadM } : town, vertex };
 }
@@ -58,7 +58,7 @@ const placed = [
   ...connected,
   ...towns.filter(isRoadless).map((record) => ({ record, vertex: createVertex(record) })),
   ...placeListedPoints(towns, roads),
-  ...connected.flatMap((town) => placeHighwayPoints(town, roads)),
+  ...placeRoadsidePoints(connected, roads),
 ];
 const places = placed.map(({ record }) => record);
 checkIdsKept(places);

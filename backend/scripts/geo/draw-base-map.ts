@@ -3,7 +3,7 @@ import type { LatLng } from '@carpool/domain/contracts/place-contract';
 import type { GeoFiles } from '../../src/geo/geo-files';
 import { clipLine, clipRing, encodePath, simplifyPath, type Box } from '../../src/geo/geometry';
 import { readShapes } from './natural-earth';
-import type { RoadLine } from './read-roads';
+import { isMainRoad, type RoadLine } from './read-roads';
 
 /** Wider than the roads, since a map of a long trip shows much that lies around it. */
 const EXTENT: Box = [-170, 25, -40, 78];
@@ -19,13 +19,12 @@ export async function drawBaseMap(folder: string, lines: RoadLine[]): Promise<Ge
   const land = await readParts('physical/ne_10m_land');
   const lakes = await readParts('physical/ne_10m_lakes');
   const borders = await readParts('cultural/ne_10m_admin_0_boundary_lines_land');
-  const isHighway = ({ road }: RoadLine): boolean => ['Freeway', 'Divided', 'Primary'].includes(road.type);
   return {
     land: encodeRings(land.map(([outline]) => outline!)),
     lakes: encodeRings(lakes.map(([outline]) => outline!)),
     islands: encodeRings(lakes.flatMap(([, ...holes]) => holes)),
     borders: encodeAll(borders.flat().flatMap((line) => clipLine(line, EXTENT))),
-    roads: encodeAll(lines.filter((line) => !isHighway(line)).map(({ path }) => path)),
-    highways: encodeAll(lines.filter(isHighway).map(({ path }) => path)),
+    roads: encodeAll(lines.filter(({ road }) => !isMainRoad(road)).map(({ path }) => path)),
+    highways: encodeAll(lines.filter(({ road }) => isMainRoad(road)).map(({ path }) => path)),
   };
 }

@@ -20,14 +20,11 @@ interface InputFiles {
     byType: Record<string, Partial<Record<RoadType, number>>> & { default: Record<RoadType, number> };
     byHighway: { highways: string[]; box?: Box; kmh: number }[];
   };
-  'road-corrections': {
-    remove: { why: string; highway?: string; box: Box }[];
-    add: { why: string; province: string; highway: string; type: RoadType; path: Pair[] }[];
-  };
+  'added-roads': { why: string; province: string; highway: string; type: RoadType; path: Pair[] }[];
   'place-corrections': {
     remove: string[];
     change: Record<string, TownChange>;
-    add: { name: string; province: string; at: Pair; population: number }[];
+    add: { name: string; province: string; at: Pair; population: number; partOf?: string }[];
     /** Towns near a road that they can't drive to. */
     roadless: string[];
   };

@@ -1,9 +1,10 @@
 // Joins the source's loose lines into one network: where they cross, and where one ends just short of another.
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
-import { interpolate, measureM } from '../../src/geo/geometry';
-import { PointIndex } from '../../src/geo/point-index';
-import { STEP_M, type Road, type RoadLine } from './read-roads';
-import { connect, createVertex, measureReach, type Vertex } from './road-mesh';
+import { readGeoFile } from '../../src/geo/geo-files';
+import { interpolate, measureM, toLatLng } from '../../src/geo/geometry';
+import { pickLeast, PointIndex } from '../../src/geo/point-index';
+import { isMainRoad, STEP_M, type Road, type RoadLine } from './read-roads';
+import { connect, createVertex, measureReach, type Link, type Vertex } from './road-mesh';
 
 interface Segment extends LatLng {
   road: Road;
@@ -19,8 +20,11 @@ const MAX_GAP_M = 700;
 const MAX_HIGHWAY_GAP_M = 4000;
 /** A point that is this many times farther by road than straight is on another road. */
 const ROUNDABOUT = 4;
+const HIGHWAY_ROUNDABOUT = 2;
+/** A highway that stops this near a ferry terminal stops at the water. */
+const TERMINAL_M = 3000;
 /** Smaller pieces that touch nothing else would strand the towns next to them. */
-const MIN_PIECE_VERTICES = 60;
+const MIN_PIECE_VERTICES = 40;
 
 function findCrossing({ a, b }: Segment, { a: c, b: d }: Segment): LatLng | undefined {
   if (a === c || a === d || b === c || b === d) return undefined;
@@ -61,18 +65,33 @@ function linkLines(lines: RoadLine[], findKmh: SpeedRule): Vertex[] {
   return [...vertices.values()].filter(({ links }) => links.length > 0);
 }
 
+/** Joins `end` to the nearest candidate that is more than `roundabout` times farther by road than straight. */
+function closeGap(end: Vertex, link: Link, candidates: Vertex[], roundabout: number): void {
+  if (candidates.length === 0) return;
+  const reach = measureReach(end, MAX_HIGHWAY_GAP_M * roundabout);
+  const apart = candidates.filter((other) => (reach.get(other) ?? Infinity) > measureM(end, other) * roundabout);
+  const target = pickLeast(apart, (other) => measureM(end, other));
+  if (target) connect(end, target, { road: link.road, kmh: link.kmh });
+}
+
 function closeGaps(vertices: Vertex[]): void {
   const index = new PointIndex(vertices);
+  const terminals = readGeoFile('inputs/ferries').flatMap(({ path }) => [path[0]!, path.at(-1)!].map(toLatLng));
+  const isInland = (vertex: Vertex): boolean => terminals.every((terminal) => measureM(vertex, terminal) > TERMINAL_M);
+  const countLinks = ({ links }: Vertex, highway: string): number =>
+    links.filter(({ road }) => road?.highway === highway).length;
+
   for (const end of vertices.filter(({ links }) => links.length === 1)) {
-    const { road, kmh } = end.links[0]!;
-    const reach = measureReach(end, MAX_HIGHWAY_GAP_M * ROUNDABOUT);
-    const isApart = (other: Vertex): boolean => (reach.get(other) ?? Infinity) > measureM(end, other) * ROUNDABOUT;
-    const continues = (other: Vertex): boolean =>
-      other.links.some((link) => link.road?.highway && link.road.highway === road?.highway);
-    const target =
-      index.findNearest(end, MAX_GAP_M, isApart) ??
-      index.findNearest(end, MAX_HIGHWAY_GAP_M, (other) => isApart(other) && continues(other));
-    if (target) connect(end, target, { road, kmh });
+    closeGap(end, end.links[0]!, index.findWithin(end, MAX_GAP_M), ROUNDABOUT);
+  }
+  for (const end of vertices) {
+    for (const link of [...end.links]) {
+      const { highway } = link.road!;
+      const mayHaveGap = highway && (end.links.length === 1 || isMainRoad(link.road!));
+      if (!mayHaveGap || countLinks(end, highway) > 1 || !isInland(end)) continue;
+      const otherEnds = index.findWithin(end, MAX_HIGHWAY_GAP_M).filter((other) => countLinks(other, highway) === 1);
+      closeGap(end, link, otherEnds, HIGHWAY_ROUNDABOUT);
+    }
   }
 }
 

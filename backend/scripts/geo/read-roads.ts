@@ -1,6 +1,6 @@
-// Canada's road lines, corrected.
+// Canada's road lines, with those that the source lacks.
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
-import { densifyPath, isInBox, toLatLng } from '../../src/geo/geometry';
+import { densifyPath, toLatLng } from '../../src/geo/geometry';
 import { PROVINCES } from '../../src/geo/provinces';
 import { readInput, type RoadType } from './input-files';
 import { readShapes, type Shape } from './natural-earth';
@@ -20,6 +20,8 @@ export interface RoadLine {
 /** Lines get a point at least this often, so that anything can be joined to a road at its nearest point. */
 export const STEP_M = 400;
 
+export const isMainRoad = ({ type }: Road): boolean => ['Freeway', 'Divided', 'Primary'].includes(type);
+
 function nameHighway(province: string, number: string | null | undefined): string {
   if (!number || number === 'QEW') return number ?? '';
   const isAutoroute = province === 'QC' && (Number(number) < 100 || Number(number) >= 400);
@@ -33,31 +35,14 @@ function toRoad({ state, number, type, divided }: Shape['properties']): Road {
   return { province, highway, type: type === 'Primary' && divided === 'Divided' ? 'Divided' : (type as RoadType) };
 }
 
-/** What is left of a line once some of its points are cut out. */
-function cutLine({ road, path }: RoadLine, isCut: (point: LatLng) => boolean): RoadLine[] {
-  const pieces: LatLng[][] = [[]];
-  for (const point of path) {
-    if (!isCut(point)) pieces.at(-1)!.push(point);
-    else if (pieces.at(-1)!.length > 0) pieces.push([]);
-  }
-  return pieces.filter((piece) => piece.length > 1).map((piece) => ({ road, path: piece }));
-}
-
 export async function readRoads(folder: string): Promise<RoadLine[]> {
-  const { remove, add } = readInput('road-corrections');
   const shapes = await readShapes(folder, 'cultural/ne_10m_roads_north_america');
-  const kept = shapes
+  const mapped = shapes
     .filter(({ properties: { country, type } }) => country === 'Canada' && type !== 'Winter' && type !== 'Ferry')
-    .flatMap(({ properties, parts }) =>
-      parts.flat().map((path) => ({ road: toRoad(properties), path: densifyPath(path, STEP_M) })),
-    )
-    .flatMap((line) => {
-      const cuts = remove.filter(({ highway }) => highway === undefined || highway === line.road.highway);
-      return cutLine(line, (point) => cuts.some(({ box }) => isInBox(point, box)));
-    });
-  const added = add.map(({ province, highway, type, path }) => ({
+    .flatMap(({ properties, parts }) => parts.flat().map((path) => ({ road: toRoad(properties), path })));
+  const added = readInput('added-roads').map(({ province, highway, type, path }) => ({
     road: { province, highway, type },
-    path: densifyPath(path.map(toLatLng), STEP_M),
+    path: path.map(toLatLng),
   }));
-  return [...kept, ...added];
+  return [...mapped, ...added].map(({ road, path }) => ({ road, path: densifyPath(path, STEP_M) }));
 }

@@ -5,26 +5,38 @@ import type { PlaceRecord } from '../../src/geo/geo-files';
 import { isInBox, measureM } from '../../src/geo/geometry';
 import { PointIndex } from '../../src/geo/point-index';
 import { readInput } from './input-files';
-import type { Road } from './read-roads';
+import { isMainRoad, type Road } from './read-roads';
 
-const MIN_SLOWING_POPULATION = 10_000;
-const TOWN_KMH = { freeway: 80, highway: 60, street: 45 };
+interface SlowZone extends LatLng {
+  radiusM: number;
+  maxKmh: Record<'freeway' | 'highway' | 'street', number>;
+}
+
+const SLOW_ZONES = [
+  { extent: 'centre', minPopulation: 10_000, maxKmh: { freeway: 80, highway: 58, street: 40 } },
+  { extent: 'limits', minPopulation: 150_000, maxKmh: { freeway: 98, highway: 72, street: 48 } },
+] as const;
+
+function listSlowZones(towns: PlaceRecord[]): SlowZone[] {
+  return SLOW_ZONES.flatMap(({ extent, minPopulation, maxKmh }) =>
+    towns
+      .filter(({ kind, population = 0 }) => kind === 'city' && population >= minPopulation)
+      .map(({ lat, lng, population = 0 }) => ({ lat, lng, radiusM: estimateRadiusM(population, extent), maxKmh })),
+  );
+}
 
 export function createSpeedRule(towns: PlaceRecord[]): (road: Road, at: LatLng) => number {
   const { byType, byHighway } = readInput('speeds');
-  const centres = towns
-    .filter(({ kind, population = 0 }) => kind === 'city' && population >= MIN_SLOWING_POPULATION)
-    .map(({ lat, lng, population = 0 }) => ({ lat, lng, radiusM: estimateRadiusM(population, 'centre') }));
-  const index = new PointIndex(centres);
-  const widestM = Math.max(...centres.map(({ radiusM }) => radiusM));
+  const zones = listSlowZones(towns);
+  const index = new PointIndex(zones);
+  const widestM = Math.max(...zones.map(({ radiusM }) => radiusM));
 
-  return ({ province, highway, type }, at) => {
-    if (index.findWithin(at, widestM).some((centre) => measureM(at, centre) <= centre.radiusM)) {
-      if (type === 'Freeway') return TOWN_KMH.freeway;
-      return type === 'Divided' || type === 'Primary' ? TOWN_KMH.highway : TOWN_KMH.street;
-    }
+  return (road, at) => {
+    const { province, highway, type } = road;
+    const grade = type === 'Freeway' ? 'freeway' : highway && isMainRoad(road) ? 'highway' : 'street';
     const own = byHighway.findLast(({ highways, box }) => highways.includes(highway) && (!box || isInBox(at, box)));
-    const usualKmh = byType[province]?.[type] ?? byType.default[type];
-    return type === 'Freeway' ? usualKmh : (own?.kmh ?? usualKmh);
+    const openKmh = (type !== 'Freeway' && own?.kmh) || (byType[province]?.[type] ?? byType.default[type]);
+    const around = index.findWithin(at, widestM).filter((zone) => measureM(at, zone) <= zone.radiusM);
+    return Math.min(openKmh, ...around.map(({ maxKmh }) => maxKmh[grade]));
   };
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { BaseMap, Place } from '@carpool/domain/contracts/place-contract';
 import type { Text } from '@carpool/domain/utils/text';
 import { assetPath } from '../config/paths';
+import type { Box } from './geometry';
 
 /** Latitude, then longitude. */
 export type Pair = [number, number];
@@ -53,6 +54,7 @@ export type EdgeRecord = [
 ];
 
 export interface GeoFiles {
+  'inputs/doubtful-roads': { why: string; box: Box }[];
   'inputs/ferries': FerryRecord[];
   'inputs/tolls': TollRecord[];
   'built/places': PlaceRecord[];

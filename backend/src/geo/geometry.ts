@@ -9,8 +9,6 @@ export type Box = [number, number, number, number];
 
 export const DEGREE_M = 111_195;
 const RADIAN = Math.PI / 180;
-/** The source's lines cut small bends, so real roads are this much longer. */
-const WINDING = 1.01;
 
 /** The length of a degree of longitude, as a share of a degree of latitude. */
 export const shrinkAt = (lat: number): number => Math.cos(lat * RADIAN);
@@ -22,10 +20,10 @@ export function measureM(a: LatLng, b: LatLng): number {
   return Math.sqrt(north * north + east * east) * DEGREE_M;
 }
 
-/** The road distance from the start of a path to each of its points. */
+/** The distance from the start of a path to each of its points. */
 export function measureAlongM(path: readonly LatLng[]): number[] {
   let totalM = 0;
-  return path.map((point, i) => (totalM += measureM(path[i - 1] ?? point, point) * WINDING));
+  return path.map((point, i) => (totalM += measureM(path[i - 1] ?? point, point)));
 }
 
 export function interpolate(a: LatLng, b: LatLng, share: number): LatLng {

@@ -62,11 +62,12 @@ export const WEIGHTS = {
   landM: Float64Array.from(EDGES, ({ ferry, metres }) => (ferry ? Infinity : metres)),
 };
 
-const nodeIndex = new PointIndex(NODES);
+let nodeIndex: PointIndex<RoadNode> | undefined;
 
 /** Where a place joins the graph, and the metres of street that it takes to get there. */
 export function findEntry(place: GeoPlace): { node: number; streetM: number } {
   if (place.index >= 0) return { node: place.index, streetM: 0 };
+  nodeIndex ??= new PointIndex(NODES);
   const node = nodeIndex.findNearest(place, Infinity)!;
   return { node: node.index, streetM: measureM(place, node) * STREET_WINDING };
 }

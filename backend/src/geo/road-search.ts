@@ -72,19 +72,29 @@ export function traceArcs({ arcs }: Tree, node: number): number[] {
   return path.reverse();
 }
 
-let landmarks: Float64Array[] | undefined;
+let landmarkTotals: Float64Array | undefined;
+
+/** Each node's totals lie side by side, as a search reads them together. A node cut off from the landmarks has 0s. */
+function measureLandmarks(): Float64Array {
+  const table = new Float64Array(NODES.length * LANDMARK_IDS.length);
+  LANDMARK_IDS.forEach((placeId, landmark) => {
+    const { settled, totals } = growTree(createTree(), requirePlace(placeId).index, WEIGHTS.cost);
+    for (const node of settled) table[node * LANDMARK_IDS.length + landmark] = totals[node]!;
+  });
+  return table;
+}
 
 /** A lower bound of `WEIGHTS.cost` to a goal, by the triangle inequality. */
 export function createEstimate(goal: number): (node: number) => number {
-  landmarks ??= LANDMARK_IDS.map((placeId) =>
-    growTree(createTree(), requirePlace(placeId).index, WEIGHTS.cost).totals.map((total) =>
-      total === Infinity ? 0 : total,
-    ),
-  );
-  const all = landmarks;
+  const table = (landmarkTotals ??= measureLandmarks());
+  const count = LANDMARK_IDS.length;
   return (node) => {
     let bound = 0;
-    for (const totals of all) bound = Math.max(bound, Math.abs(totals[goal]! - totals[node]!));
+    for (let landmark = 0; landmark < count; landmark++) {
+      const gap = table[goal * count + landmark]! - table[node * count + landmark]!;
+      if (gap > bound) bound = gap;
+      else if (-gap > bound) bound = -gap;
+    }
     return bound;
   };
 }

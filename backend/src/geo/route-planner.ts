@@ -15,6 +15,9 @@ const NO_HIGHWAY = 'local';
 /** More than any alternative loses to the best route, so that added stops never change the driver's choice. */
 const OFF_PUBLISHED_FACTOR = 1.25;
 
+/** Over a longer leg, an alternative would be a small part of the drive, and costly to search for. */
+const MAX_CHOICE_M = 1_000_000;
+
 const toLegs = (places: readonly GeoPlace[]): Leg[] => places.slice(1).map((to, i) => [places[i]!, to]);
 
 function requirePath([from, to]: Leg, weights?: Float64Array): number[] {
@@ -43,7 +46,8 @@ export function planChoices(places: readonly GeoPlace[]): Route[] {
   if (idle) throw samePlace(idle[0].label);
 
   const longest = pickLeast(legs, (leg) => -measureM(...leg))!;
-  const [best, other] = findPathChoices(findEntry(longest[0]).node, findEntry(longest[1]).node);
+  const isShort = measureM(...longest) <= MAX_CHOICE_M;
+  const [best, other] = isShort ? findPathChoices(findEntry(longest[0]).node, findEntry(longest[1]).node) : [];
   const paths = legs.map((leg) => (leg === longest && best) || requirePath(leg));
   if (best && other) {
     const vias = [nameVia(best, other), nameVia(other, best)] as const;
