@@ -37,3 +37,14 @@ export async function draftTrip(driver: UserClient, changes: Partial<TripRequest
 export async function publishTrip(driver: UserClient, changes: Partial<TripRequest> = {}): Promise<Trip> {
   return (await driver.call(publishTripContract, await draftTrip(driver, changes))).trips[0]!;
 }
+
+/** One trip a day, as a series, from three days ahead. */
+export async function publishDaily(
+  driver: UserClient,
+  days: number,
+  changes: Partial<TripRequest> = {},
+): Promise<Trip[]> {
+  const draft = await draftTrip(driver, changes);
+  const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7], until: toDate(toDay(draft.date) + days - 1) };
+  return (await driver.call(publishTripContract, { ...draft, repeat })).trips;
+}

@@ -7,6 +7,8 @@ import { JOBS } from './jobs/job-list';
 import { Sweep } from './jobs/sweep';
 import { createLiveDelivery } from './ports/live-delivery';
 import { createLocalDelivery } from './ports/local-delivery';
+import { createLocalPayments } from './ports/local-payments';
+import { loadPaymentsAdapter } from './ports/payments-port';
 import { createRealtime } from './realtime/realtime';
 import { openInstallation } from './service/installation-service';
 import { createBus } from './utils/bus';
@@ -54,6 +56,7 @@ async function createContext(settings: Settings, onStop: AppContext['onStop']): 
     delivery: isLive
       ? await createLiveDelivery(settings)
       : createLocalDelivery(database.db, clock, settings.PRINT_CODES),
+    payments: isLive ? await loadPaymentsAdapter(settings.PAYMENTS_ADAPTER!) : createLocalPayments(database),
     publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? localUrl(settings),
     runDueWork: () => sweep.runUntilIdle(),
   };

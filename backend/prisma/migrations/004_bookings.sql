@@ -9,6 +9,8 @@ CREATE TABLE holds (
   passenger_id     uuid NOT NULL,
   pickup_place_id  text NOT NULL,
   dropoff_place_id text NOT NULL,
+  -- As the passenger saw it, in case the driver edits the trip.
+  depart_at        timestamptz NOT NULL,
   expires_at       timestamptz NOT NULL,
   -- The authorisation that is being asked for, if any.
   step_id          uuid
@@ -62,9 +64,10 @@ CREATE TABLE bookings (
   earning_state      text CHECK (earning_state IN ('booked', 'upcoming', 'held', 'due')),
   earning_due_at     timestamptz,
   answer_by          timestamptz NOT NULL,
-  -- Set on a request while its payment is being captured.
+  -- On a request, it means that the payment is being captured.
   accepted_at        timestamptz,
   completed_at       timestamptz,
+  ended_at           timestamptz,
   ending             text,
   ending_reason      text,
   driver_no_show     text CHECK (driver_no_show IN ('reported', 'dismissed')),
@@ -117,7 +120,7 @@ DECLARE
   v_trip record;
   v_bar text;
 BEGIN
-  SELECT status, version, driver_id INTO v_trip FROM trips WHERE id = p_trip FOR NO KEY UPDATE;
+  SELECT status, version, driver_id, depart_at INTO v_trip FROM trips WHERE id = p_trip FOR NO KEY UPDATE;
   IF v_trip.status NOT IN ('open', 'full') THEN RETURN 'closed'; END IF;
   IF v_trip.version <> p_version THEN RETURN 'changed'; END IF;
   PERFORM lock_person(p_passenger);
@@ -135,10 +138,11 @@ BEGIN
 
   DELETE FROM seat_claims
   WHERE trip_id = p_trip AND (expires_at <= p_now OR (expires_at IS NOT NULL AND passenger_id = p_passenger));
-  INSERT INTO holds (id, trip_id, passenger_id, pickup_place_id, dropoff_place_id, expires_at)
-  VALUES (p_id, p_trip, p_passenger, p_pickup, p_dropoff, p_expires)
+  INSERT INTO holds (id, trip_id, passenger_id, pickup_place_id, dropoff_place_id, depart_at, expires_at)
+  VALUES (p_id, p_trip, p_passenger, p_pickup, p_dropoff, v_trip.depart_at, p_expires)
   ON CONFLICT (passenger_id, trip_id) DO UPDATE SET
-    id = p_id, pickup_place_id = p_pickup, dropoff_place_id = p_dropoff, expires_at = p_expires, step_id = NULL;
+    id = p_id, pickup_place_id = p_pickup, dropoff_place_id = p_dropoff, depart_at = v_trip.depart_at,
+    expires_at = p_expires, step_id = NULL;
   INSERT INTO seat_claims (owner_id, seat, trip_id, passenger_id, leg, expires_at)
   SELECT p_id, unnest(p_seats), p_trip, p_passenger, p_leg, p_expires;
   RETURN 'ok';

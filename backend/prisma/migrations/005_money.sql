@@ -144,11 +144,25 @@ CREATE TABLE processor_transfers (
   cents integer NOT NULL
 );
 
+-- Takes every lock that a change to one booking, or else to a trip's live bookings, can need, in the one order.
+CREATE FUNCTION lock_trip_bookings(p_trip uuid, p_booking uuid) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  v_driver uuid;
+  v_people uuid[];
+  v_codes text[];
+BEGIN
+  SELECT driver_id INTO v_driver FROM trips WHERE id = p_trip FOR NO KEY UPDATE;
+  SELECT array_agg(passenger_id), array_agg(promo_code) INTO v_people, v_codes FROM bookings
+  WHERE trip_id = p_trip AND coalesce(id = p_booking, status IN ('requested', 'confirmed'));
+  PERFORM lock_person(id) FROM (SELECT unnest(v_people || v_driver) AS id ORDER BY 1) AS people;
+  PERFORM FROM promos WHERE code = ANY (v_codes) ORDER BY code FOR NO KEY UPDATE;
+END $$;
+
 -- Before the processor is called: ties the hold to one authorisation, reserves the promo and records the step.
--- Returns 'ok', or why not.
+-- Returns 'ok', or why not. p_promo_has_row is false for the welcome bonus.
 CREATE FUNCTION begin_checkout(
   p_step uuid, p_hold uuid, p_trip uuid, p_passenger uuid, p_token text, p_cents integer, p_promo text,
-  p_due timestamptz, p_max_requests integer
+  p_promo_has_row boolean, p_due timestamptz, p_max_requests integer
 ) RETURNS text LANGUAGE plpgsql AS $$
 DECLARE
   v_paying uuid;
@@ -166,7 +180,7 @@ BEGIN
   IF p_promo IS NOT NULL THEN
     IF EXISTS (SELECT FROM promo_uses WHERE user_id = p_passenger AND code = p_promo) THEN RETURN 'promo_taken'; END IF;
     UPDATE promos SET used_count = used_count + 1 WHERE code = p_promo AND (max_uses IS NULL OR used_count < max_uses);
-    IF NOT FOUND AND EXISTS (SELECT FROM promos WHERE code = p_promo) THEN RETURN 'promo_taken'; END IF;
+    IF p_promo_has_row AND NOT FOUND THEN RETURN 'promo_taken'; END IF;
     INSERT INTO promo_uses (user_id, code, step_id) VALUES (p_passenger, p_promo, p_step);
   END IF;
 

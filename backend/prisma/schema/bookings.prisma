@@ -6,6 +6,7 @@ model Hold {
   passengerId    String   @map("passenger_id") @db.Uuid
   pickupPlaceId  String   @map("pickup_place_id")
   dropoffPlaceId String   @map("dropoff_place_id")
+  departAt       DateTime @map("depart_at") @db.Timestamptz
   expiresAt      DateTime @map("expires_at") @db.Timestamptz
   stepId         String?  @map("step_id") @db.Uuid
 
@@ -56,6 +57,7 @@ model Booking {
   answerBy         DateTime  @map("answer_by") @db.Timestamptz
   acceptedAt       DateTime? @map("accepted_at") @db.Timestamptz
   completedAt      DateTime? @map("completed_at") @db.Timestamptz
+  endedAt          DateTime? @map("ended_at") @db.Timestamptz
   ending           String?
   endingReason     String?   @map("ending_reason")
   driverNoShow     String?   @map("driver_no_show")

@@ -6,6 +6,7 @@ import manifest from '../../../package.json';
 import { StartupError } from '../config/settings';
 import { provisionUser } from '../service/user-service';
 import { addMaintenanceCommand } from './maintenance-command';
+import { addMoneyCommands } from './money-commands';
 import { runServer } from './server-command';
 
 const program = new Command('carpool')
@@ -26,6 +27,8 @@ program
 addMaintenanceCommand(program, 'migrate', 'bring the database’s tables up to date', () => {
   console.log('The database is up to date.');
 });
+
+addMoneyCommands(program);
 
 const agents = program.command('agent').description('grant or withdraw the support agent role');
 for (const [verb, isAgent] of [

@@ -3,6 +3,7 @@ import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import type { Database } from '../dao/database';
 import type { DeliveryPort } from '../ports/delivery-port';
+import type { PaymentsPort } from '../ports/payments-port';
 import type { Realtime } from '../realtime/realtime';
 import type { Bus } from '../utils/bus';
 import type { Clock } from '../utils/clock';
@@ -21,6 +22,7 @@ export interface AppContext extends Database {
   limits: RateLimits;
   realtime: Realtime;
   delivery: DeliveryPort;
+  payments: PaymentsPort;
   /** Where users reach this server, with no trailing slash. */
   publicUrl(): string;
   /** Runs every timer that is due, until none is. */

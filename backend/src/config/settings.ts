@@ -38,6 +38,9 @@ const environmentSchema = z.object({
   INSURANCE_WORDING_EN: optionalText,
   INSURANCE_WORDING_FR: optionalText,
   TAX_NUMBERS: optionalText,
+  FUEL_CENTS_PER_LITRE: z.coerce.number().positive().default(155),
+  FUEL_LITRES_PER_100_KM: z.coerce.number().positive().default(8.5),
+  NO_PROFIT_CENTS_PER_KM: z.coerce.number().positive().default(54),
 });
 
 export type Settings = z.infer<typeof environmentSchema> & { mode: Mode };

@@ -1,7 +1,9 @@
 // Every route of the API. Express tries them in this order, so the busiest tables come first.
 import { accountRoutes } from './account-router';
+import { bookingRoutes } from './booking-router';
 import { chatRoutes } from './chat-router';
 import { installationRoutes } from './installation-router';
+import { moneyRoutes } from './money-router';
 import { placeRoutes } from './place-router';
 import type { Route } from './route';
 import { tripRoutes } from './trip-router';
@@ -10,7 +12,9 @@ export const ROUTES: Route[] = [
   // One table a line.
   ...placeRoutes,
   ...tripRoutes,
+  ...bookingRoutes,
   ...chatRoutes,
+  ...moneyRoutes,
   ...accountRoutes,
   ...installationRoutes,
 ];

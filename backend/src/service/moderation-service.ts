@@ -7,6 +7,7 @@ import type { AppContext } from '../config/context';
 import type { Reader } from '../dao/message-dao';
 import { countOtherBlocks, deleteBlock, findBlockedPeople, insertBlock, insertReport } from '../dao/moderation-dao';
 import { findUser } from '../dao/user-dao';
+import { cancelBookingsBetween } from './cancellation-service';
 import { listMessages } from './thread-service';
 import { toPerson } from './user-views';
 
@@ -20,6 +21,7 @@ export async function blockUser(app: AppContext, blockerId: string, blockedId: s
   await requireSomeoneElse(app, blockerId, blockedId);
   if ((await countOtherBlocks(app.db, { blockerId, blockedId })) >= MAX_BLOCKS) throw tooManyBlocks();
   await insertBlock(app.db, { blockerId, blockedId }, app.clock.now());
+  await cancelBookingsBetween(app, blockerId, blockedId);
   app.realtime.toUsers([blockerId, blockedId], 'threads:changed', {});
 }
 

@@ -49,7 +49,16 @@ export const priceSchema = z.object({
   totalCents: z.int(),
 });
 
-/** Times are at the offset of the place that they concern; the rest at the pickup's. */
+/** The times are current estimates, which other pickups can move, each at its own place's offset. */
+export const stopsSchema = z.object({
+  pickup: placeSchema,
+  dropoff: placeSchema,
+  pickupAt: z.string(),
+  dropoffAt: z.string(),
+});
+export type Stops = z.infer<typeof stopsSchema>;
+
+/** Its other times are at the pickup's offset. */
 export const bookingSchema = priceSchema.extend({
   id: z.uuid(),
   tripId: z.uuid(),
@@ -65,11 +74,7 @@ export const bookingSchema = priceSchema.extend({
   paymentIntentId: z.string(),
   pickupStopId: z.string(),
   dropoffStopId: z.string(),
-  pickup: placeSchema,
-  dropoff: placeSchema,
-  /** The current estimates, which other pickups can move. */
-  pickupAt: z.string(),
-  dropoffAt: z.string(),
+  ...stopsSchema.shape,
   /** An unanswered request is declined at this time. */
   answerBy: z.string(),
   createdAt: z.string(),
@@ -126,7 +131,7 @@ export const bookingDetailSchema = bookingSchema.extend({
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 
-export const reasonField = textField(300);
+const reasonField = textField(300);
 
 export const getBookingContract = defineContract({
   method: 'GET',

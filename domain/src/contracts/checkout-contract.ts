@@ -1,6 +1,6 @@
 // From a choice of seats to a paid request: the quote, the hold and the booking.
 import * as z from 'zod';
-import { bookingSchema, priceSchema } from './booking-contract';
+import { bookingSchema, priceSchema, stopsSchema } from './booking-contract';
 import { defineContract, nothing } from './contract';
 import { centsField, idField } from './fields';
 import { paymentLabelField, tokenField } from './payment-contract';
@@ -24,6 +24,7 @@ export type SeatChoice = z.infer<typeof seatChoiceSchema>;
 const promoChoiceField = promoCodeField.nullish();
 
 const quoteSchema = priceSchema.extend({
+  ...stopsSchema.shape,
   /** One seat on this leg, before the fee. */
   seatPriceCents: z.int(),
   promoCode: z.string().nullable(),
@@ -65,7 +66,7 @@ export const holdSeatsContract = defineContract({
 export const releaseHoldContract = defineContract({
   method: 'POST',
   path: '/holds/:id/release',
-  summary: 'Give up a hold, if it still stands',
+  summary: 'Give up a hold, unless it is being paid for or is already booked',
   input: z.object({ id: idField }),
   output: nothing,
 });

@@ -38,7 +38,7 @@ export const capturePending = (): Refusal =>
     fr: 'Vous avez accepté, mais le service de paiement tarde. Nous confirmerons la réservation dès sa réponse.',
   });
 
-export const priceChanged = (price: Price, promoCode: string | null): Refusal =>
+export const priceChanged = (price: Price & { promoCode: string | null }): Refusal =>
   new Refusal(
     409,
     'price_changed',
@@ -46,7 +46,7 @@ export const priceChanged = (price: Price, promoCode: string | null): Refusal =>
       en: `The total is now ${formatCents(price.totalCents, 'en')}. You have not been charged.`,
       fr: `Le total est maintenant de ${formatCents(price.totalCents, 'fr')}. Rien ne vous a été facturé.`,
     },
-    { details: { ...price, promoCode } },
+    { details: { ...price } },
   );
 
 export const refundChanged = (refundCents: number): Refusal =>

@@ -78,3 +78,10 @@ export function settle(booking: BookingFacts, ending: Ending, now: Date): Settle
 export function findRefundCents(booking: BookingFacts, ending: Ending, now: Date): number {
   return booking.status === 'confirmed' ? settle(booking, ending, now).refundCents : 0;
 }
+
+/** The most that support can still refund. */
+export function findRefundableCents(
+  booking: Pick<BookingFacts, 'earningState' | 'totalCents' | 'refundedCents'>,
+): number {
+  return booking.earningState ? booking.totalCents - booking.refundedCents : 0;
+}
