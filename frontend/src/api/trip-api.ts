@@ -1,4 +1,5 @@
 // Trips: reading, publishing and editing them.
+import { getCostSettingsContract } from '@carpool/domain/contracts/checkout-contract';
 import type { ReplyOf } from '@carpool/domain/contracts/contract';
 import {
   editTripContract,
@@ -13,8 +14,10 @@ import { queryOf, setCached, type ContractQuery } from './queries';
 
 export const tripQuery = (id: string): ContractQuery<Trip> => queryOf(getTripContract, { id });
 
+export const costSettingsQuery = queryOf(getCostSettingsContract, {});
+
 export function publishTrip(
-  draft: TripDraft & { repeat?: Repeat },
+  draft: TripDraft & { repeat: Repeat | null },
   idempotencyKey: string,
 ): Promise<ReplyOf<typeof publishTripContract>> {
   return call(publishTripContract, draft, { idempotencyKey });

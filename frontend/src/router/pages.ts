@@ -1,6 +1,14 @@
 // The page behind each name in routes.ts.
 import type { ComponentType } from 'react';
 // search and publish
+import { EditSeriesPage } from '../pages/publish/edit-series';
+import { EditTripPage } from '../pages/publish/edit-trip';
+import { PublishPage } from '../pages/publish/publish';
+import { RepublishPage } from '../pages/publish/republish';
+import { ResultsPage } from '../pages/results/results';
+import { RouteAlertsPage } from '../pages/route-alerts/route-alerts';
+import { SearchPage } from '../pages/search/search';
+import { TripDetailPage } from '../pages/trip-detail/trip-detail';
 
 // bookings and money
 
@@ -26,7 +34,8 @@ import { VehiclesPage } from '../pages/vehicles/vehicles';
 import type { PageProps, StackParams, TabParams } from './routes';
 
 export const TAB_PAGES: { [Name in keyof TabParams]?: ComponentType<PageProps<Name>> } = {
-  // Search, Publish
+  Search: SearchPage,
+  Publish: PublishPage,
 
   // Trips
 
@@ -37,6 +46,12 @@ export const TAB_PAGES: { [Name in keyof TabParams]?: ComponentType<PageProps<Na
 
 export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: ComponentType<PageProps<Name>> } = {
   // search and publish
+  Results: ResultsPage,
+  TripDetail: TripDetailPage,
+  RouteAlerts: RouteAlertsPage,
+  EditTrip: EditTripPage,
+  Republish: RepublishPage,
+  Series: EditSeriesPage,
 
   // bookings and money
 

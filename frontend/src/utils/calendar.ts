@@ -16,3 +16,5 @@ export const toPhoneTime = (instant: string | number | Date): string => formatIS
 export const toNoon = (iso: string): Date => parseISO(`${dateOf(iso)}T12:00`);
 
 export const shiftDate = (date: string, days: number): string => dateOf(formatISO(addDays(toNoon(date), days)));
+
+export const laterOf = (date: string, other: string): string => (date > other ? date : other);

@@ -1,0 +1,47 @@
+// A ride in words, for its result card and for Trip detail.
+import type { Place } from '@carpool/domain/contracts/place-contract';
+import type { Ride } from '@carpool/domain/contracts/search-contract';
+import { MINUTE_MS } from '@carpool/domain/utils/duration';
+import { dateOf } from '../utils/calendar';
+import { nameShortly } from '../utils/place-names';
+import type { I18n } from './i18n';
+
+/** Closer than this, a meeting point is where the passenger asked for. */
+const SAME_SPOT_KM = 0.1;
+const ON_TIME_MIN = 5;
+
+const offsetOf = (iso: string): string => iso.slice(-6);
+
+/** "3 km from you", or from the place that was searched for. */
+export function describeDistance(km: number, asked: Place | undefined, { t, format }: I18n): string | undefined {
+  if (!asked || km < SAME_SPOT_KM) return undefined;
+  const distance = format.distance(km);
+  if (asked.kind === 'position') return t('search.ride.fromYou', { distance });
+  return t(asked.kind === 'city' ? 'search.ride.fromCentre' : 'search.ride.fromPlace', {
+    distance,
+    place: nameShortly(asked),
+  });
+}
+
+/** Warns of an arrival on another day, or on another clock. */
+export function describeArrival({ pickup, dropoff }: Ride, { t, format }: I18n): string | undefined {
+  const notes = [
+    dateOf(dropoff.at) !== dateOf(pickup.at) && format.date(dropoff.at),
+    offsetOf(dropoff.at) !== offsetOf(pickup.at) && t('search.ride.localTime'),
+  ];
+  return joinDetails(notes);
+}
+
+export function describeTimeDiff(diffMin: number, { t, format }: I18n): string {
+  if (Math.abs(diffMin) <= ON_TIME_MIN) return t('search.ride.onTime');
+  return t(diffMin > 0 ? 'search.ride.after' : 'search.ride.before', { duration: format.duration(Math.abs(diffMin)) });
+}
+
+export function describeDuration({ pickup, dropoff }: Ride, { format }: I18n): string {
+  return format.duration((Date.parse(dropoff.at) - Date.parse(pickup.at)) / MINUTE_MS);
+}
+
+/** Undefined when there is nothing to say. */
+export function joinDetails(details: (string | false | undefined)[]): string | undefined {
+  return details.filter(Boolean).join(' · ') || undefined;
+}

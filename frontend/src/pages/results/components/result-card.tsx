@@ -1,0 +1,117 @@
+// One ride among the results: who drives, the all-in price, where and when, and why it ranks.
+import type { Match } from '@carpool/domain/contracts/search-contract';
+import { priceSeats } from '@carpool/domain/rules/price-rules';
+import Armchair from 'lucide-react-native/icons/armchair';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/avatar';
+import { Badge } from '@/components/badge';
+import { Card, Divider } from '@/components/card';
+import { ChipRow } from '@/components/chip';
+import { Icon } from '@/components/icon';
+import { PREFERENCE_ICONS } from '@/components/preferences';
+import { RouteRail } from '@/components/route-rail';
+import { Rating } from '@/components/stars';
+import { Text } from '@/components/text';
+import { useMe } from '@/src/hooks/use-me';
+import { usePlace } from '@/src/hooks/use-places';
+import { useI18n } from '@/src/i18n/i18n';
+import {
+  describeArrival,
+  describeDistance,
+  describeDuration,
+  describeTimeDiff,
+  joinDetails,
+} from '@/src/i18n/ride-text';
+import { useAppNavigation } from '@/src/router/navigation';
+import type { Journey } from '@/src/store/recent-store';
+import { joinEnds } from '@/src/utils/place-names';
+
+function DriverAndPrice({ match, seats }: { match: Match; seats: number }): ReactElement {
+  const { t, format } = useI18n();
+  const { driver } = match.trip;
+  const parts = {
+    count: seats,
+    price: format.money(match.seatPriceCents),
+    fee: format.money(priceSeats(match.seatPriceCents, seats).feeCents),
+  };
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar person={driver} size={44} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" numberOfLines={1} className="flex-1">
+            {driver.name}
+          </Text>
+          <Text variant="price" tone="green">
+            {format.money(match.totalCents)}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Rating person={driver} />
+          <Text variant="caption" tone="muted" className="ml-auto font-normal">
+            {t('search.ride.priceParts', parts)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Facts({ match }: { match: Match }): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { prefs } = match.trip;
+  const wanted = useMe().prefs;
+  const isSuited = wanted.length > 0 && wanted.every((pref) => prefs.includes(pref));
+  return (
+    <ChipRow>
+      <Badge tone="blue" icon={Clock} label={describeDuration(match, i18n)} />
+      <Badge tone="purple" icon={Armchair} label={t('search.ride.freeSeats', { count: match.freeSeats.length })} />
+      {prefs.map((pref) => (
+        <View key={pref} role="img" aria-label={t(`common.prefs.${pref}`)}>
+          <Icon icon={PREFERENCE_ICONS[pref]} tone={wanted.includes(pref) ? 'green' : 'muted'} size={16} />
+        </View>
+      ))}
+      {match.timeDiffMin !== null && <Badge tone="amber" label={describeTimeDiff(match.timeDiffMin, i18n)} />}
+      {isSuited && <Badge tone="green" icon={Check} label={t('search.ride.suited')} />}
+    </ChipRow>
+  );
+}
+
+export function ResultCard({ match, journey }: { match: Match; journey: Journey }): ReactElement {
+  const i18n = useI18n();
+  const { t, format } = i18n;
+  const navigation = useAppNavigation();
+  const { trip, pickup, dropoff } = match;
+  const { from, to, seats } = journey;
+  const pickupDetail = describeDistance(pickup.distanceKm, usePlace(from), i18n);
+  const dropoffDetail = describeDistance(dropoff.distanceKm, usePlace(to), i18n);
+  const isPartial = pickup.place.city !== trip.originCity || dropoff.place.city !== trip.destCity;
+  const open = (): void =>
+    navigation.navigate('TripDetail', { id: trip.id, from, to, pickupId: pickup.place.placeId, seats: String(seats) });
+  return (
+    <Card onPress={open}>
+      <DriverAndPrice match={match} seats={seats} />
+      <RouteRail
+        stops={[
+          { label: pickup.place.label, time: format.time(pickup.at), detail: pickupDetail },
+          {
+            label: dropoff.place.label,
+            time: format.time(dropoff.at),
+            detail: joinDetails([dropoffDetail, describeArrival(match, i18n)]),
+          },
+        ]}
+      />
+      <Divider />
+      <Facts match={match} />
+      {isPartial && (
+        <Text variant="caption" tone="muted" className="font-normal">
+          {t('search.ride.partOf', { route: joinEnds(trip.originCity, trip.destCity) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
