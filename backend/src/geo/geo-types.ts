@@ -52,13 +52,13 @@ export interface Route {
 export interface PointsAlong {
   /** Indexes into `PLACES`. */
   places: Uint16Array;
-  /** Metres along the route as published, where it comes closest by road. */
+  /** Metres along the route as published. */
   atM: Uint32Array;
   /** Minutes from the start to the point itself, with no other detour. */
   atMin: Uint16Array;
   /** Extra driving minutes: 0 for the route's own waypoints, and for nothing else. */
   detourMin: Uint8Array;
-  /** The spot on the route at `atM`, for `measureToTurnOffKm`. */
+  /** The spot on the route nearest by road, for `measureToTurnOffKm`. */
   turnOffs: Uint16Array;
 }
 

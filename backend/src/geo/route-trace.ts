@@ -17,12 +17,12 @@ const hashPoint = ({ lat, lng }: LatLng): number =>
 // A roadside point lies on a road's node, and comes before it in the list: the road's node wins.
 const nodesByHash = new Map(NODES.map((node) => [hashPoint(node), node]));
 
-/** The index of the last entry at or before `atM`, but never the very last, so that a segment starts there. */
-export function findSegment(count: number, readM: (index: number) => number, atM: number): number {
+/** The index of the last entry that is at most `value`, but never the very last, so that a segment starts there. */
+export function findSegment(count: number, read: (index: number) => number, value: number): number {
   let [low, high] = [0, count - 2];
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    if (readM(middle) <= atM) low = middle;
+    if (read(middle) <= value) low = middle;
     else high = middle - 1;
   }
   return low;
