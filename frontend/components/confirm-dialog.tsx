@@ -7,7 +7,7 @@ import { useI18n } from '@/src/i18n/i18n';
 import { Button } from './button';
 import { Text } from './text';
 
-interface Question {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,14 +1,17 @@
 // A route on the phone's own map.
 import { useMemo, useRef, useState, useEffect, type ReactElement } from 'react';
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import { isRunningInExpoGo } from 'expo';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, type LatLng as Coordinate } from 'react-native-maps';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng as Coordinate } from 'react-native-maps';
 import { useColours } from '@/src/hooks/use-colours';
 import { useI18n } from '@/src/i18n/i18n';
 import { cx } from '@/src/utils/class-names';
 import { decodeRoute } from '@/src/utils/map-drawing';
 import { CarPin, MAP_CLASSES, Pin, type RouteMapProps } from './map-pins';
 
+/** Expo Go holds no key of ours, so it keeps the platform's own map. */
+const PROVIDER = isRunningInExpoGo() ? undefined : PROVIDER_GOOGLE;
 const CENTRE = { x: 0.5, y: 0.5 };
 const edgePadding = { top: 40, right: 40, bottom: 40, left: 40 };
 
@@ -44,6 +47,7 @@ export function RouteMap({
     <View aria-label={label} className={cx(MAP_CLASSES, className)}>
       <MapView
         ref={map}
+        provider={PROVIDER}
         style={StyleSheet.absoluteFill}
         scrollEnabled={interactive}
         zoomEnabled={interactive}

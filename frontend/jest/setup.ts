@@ -7,6 +7,10 @@ import { configure } from '@testing-library/react-native';
 Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch') });
 
 configure({ asyncUtilTimeout: 15_000 });
+// Replies from a real server arrive when they will, outside any `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,17 +1,16 @@
 // The app's root: providers, a phone-wide column, and the layers that float above every page.
 import './global.css';
-import './ports/app-shell';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { Toasts } from '@/components/toast';
 import { persistOptions } from './api/offline-cache';
 import { queryClient } from './api/queries';
+import { AppShell } from './ports/app-shell';
 import { Gate } from './router/gate';
 import { forgetLink } from './router/linking';
 
@@ -23,7 +22,7 @@ function restart(): void {
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <AppShell>
       <SafeAreaProvider>
         {/* What was saved is shown at once, and read again however fresh it looks. */}
         <PersistQueryClientProvider
@@ -43,6 +42,6 @@ export function App(): ReactElement {
           </View>
         </PersistQueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </AppShell>
   );
 }

@@ -4,13 +4,12 @@ import { SECOND_MS } from '@carpool/domain/utils/duration';
 import type { Language } from '@carpool/domain/utils/text';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { confirm } from '@/components/confirm-dialog';
 import { signOut } from '../api/auth-api';
 import { queryClient } from '../api/queries';
 import { deleteMe, meQuery, profileQuery, updateMe } from '../api/user-api';
 import { useI18n } from '../i18n/i18n';
 import { useLanguageStore } from '../store/language-store';
-import { useAction, type Action } from './use-action';
+import { useAction, useConfirmedAction, type Action, type ConfirmedAction } from './use-action';
 
 const PENDING_POLL_MS = 5 * SECOND_MS;
 
@@ -45,26 +44,21 @@ export function useOutsideNotices(): Action<boolean> {
   return useAction((outsideNotices: boolean) => updateMe({ outsideNotices }));
 }
 
-export function useSignOut(): Action {
+export function useSignOut(): ConfirmedAction {
   const { t } = useI18n();
-  return useAction(async () => {
-    const question = {
-      title: t('account.signOut.question'),
-      message: t('account.signOut.hint'),
-      confirmLabel: t('account.signOut.action'),
-    };
-    if (await confirm(question)) await signOut();
-  });
+  return useConfirmedAction(signOut, () => ({
+    title: t('account.signOut.question'),
+    message: t('account.signOut.hint'),
+    confirmLabel: t('account.signOut.action'),
+  }));
 }
 
-export function useDeleteAccount(): Action {
+export function useDeleteAccount(): ConfirmedAction {
   const { t } = useI18n();
-  return useAction(async () => {
-    const question = {
-      title: t('account.deletion.question'),
-      message: t('account.deletion.final'),
-      confirmLabel: t('account.deletion.confirm'),
-    };
-    if (await confirm({ ...question, destructive: true })) await deleteMe();
-  });
+  return useConfirmedAction(deleteMe, () => ({
+    title: t('account.deletion.question'),
+    message: t('account.deletion.final'),
+    confirmLabel: t('account.deletion.confirm'),
+    destructive: true,
+  }));
 }

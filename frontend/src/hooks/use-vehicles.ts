@@ -1,10 +1,9 @@
 // Listing, adding and removing the user's vehicles.
 import { addVehicleContract, type Vehicle, type VehicleDraft } from '@carpool/domain/contracts/vehicle-contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { confirm } from '@/components/confirm-dialog';
 import { addVehicle, removeVehicle, vehiclesQuery } from '../api/vehicle-api';
 import { useI18n } from '../i18n/i18n';
-import { useAction } from './use-action';
+import { useConfirmedAction } from './use-action';
 import { useSchemaForm, type SchemaForm } from './use-schema-form';
 
 const USUAL_SEATS = 3;
@@ -23,13 +22,13 @@ export function useVehicleForm(): SchemaForm<VehicleDraft> {
 
 export function useRemoveVehicle(): (vehicle: Vehicle) => void {
   const { t } = useI18n();
-  return useAction(async ({ id, make, model }: Vehicle) => {
-    const agreed = await confirm({
+  return useConfirmedAction(
+    ({ id }: Vehicle) => removeVehicle(id),
+    ({ make, model }) => ({
       title: t('account.vehicles.removeQuestion', { name: `${make} ${model}` }),
       message: t('account.vehicles.removeHint'),
       confirmLabel: t('common.remove'),
       destructive: true,
-    });
-    if (agreed) await removeVehicle(id);
-  }).mutate;
+    }),
+  ).start;
 }

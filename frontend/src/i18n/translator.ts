@@ -17,6 +17,9 @@ export function createTranslators<Catalogue extends object>(
   const i18n = new I18n(catalogues);
   // French keeps the singular for zero.
   i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
+  // In one pass: the library's own would also fill placeholders inside a name that a user chose.
+  i18n.interpolate = (_i18n, text, values) =>
+    text.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
   return {
     en: (key, values) => i18n.t(key, { ...values, locale: 'en' }),
     fr: (key, values) => i18n.t(key, { ...values, locale: 'fr' }),

@@ -2,6 +2,8 @@
 import { useLanguageStore } from '../store/language-store';
 import { currentSession, useSessionStore } from '../store/session-store';
 
+export { Fragment as AppShell } from 'react';
+
 function declareLanguage(): void {
   document.documentElement.lang = useLanguageStore.getState().language;
 }

@@ -3,7 +3,7 @@ import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { listVehiclesContract } from '@carpool/domain/contracts/vehicle-contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';
 import { openPage, renderApp, sandbox } from '@/jest/render-app';
@@ -97,7 +97,7 @@ test('a cold start with no network shows what was saved, and signing out erases 
   const user = await sandbox.createUser('Omar Saved');
   await renderApp(user);
   await waitFor(async () => expect(await readSaved()).toContain('Omar Saved'));
-  cleanup();
+  screen.unmount();
   queryClient.clear();
   jest.mocked(require('expo-network').getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
   onlineManager.setOnline(false);

@@ -20,12 +20,7 @@ export function DeleteAccountPage(): ReactElement {
   const { t } = useI18n();
   const deletion = useDeleteAccount();
   const footer = (
-    <Button
-      label={t('account.deletion.action')}
-      variant="danger"
-      busy={deletion.isPending}
-      onPress={() => deletion.mutate()}
-    />
+    <Button label={t('account.deletion.action')} variant="danger" busy={deletion.isPending} onPress={deletion.start} />
   );
   return (
     <Screen title={t('account.deletion.title')} footer={footer}>

@@ -17,7 +17,7 @@ export function ProfileSetupPage(): ReactElement {
     <Screen
       title={t('account.setup.title')}
       subtitle={contact}
-      onBack={() => signOut.mutate()}
+      onBack={signOut.start}
       footer={<SubmitButton label={t('account.setup.next')} form={form} />}
     >
       <ProfileFields form={form} />

@@ -79,7 +79,7 @@ export function ProfilePage(): ReactElement {
         variant="outline"
         icon={LogOut}
         busy={signOut.isPending}
-        onPress={() => signOut.mutate()}
+        onPress={signOut.start}
       />
       <Text variant="small" tone="muted" className="text-center">
         {t('account.profile.signedInAs', { contact: me.contact })}

@@ -1,7 +1,8 @@
 // Brief messages at the top of the screen.
-import type { ReactElement } from 'react';
-import { toast, Toaster } from 'sonner-native';
 import { describeError } from '@/src/utils/api-error';
+import { toast } from './toaster';
+
+export { Toasts } from './toaster';
 
 export function showToast(message: string): void {
   toast.success(message);
@@ -37,8 +38,4 @@ export function showBanner({ id, title, body, action, waits }: Banner): void {
     duration: waits ? Infinity : 6000,
     closeButton: waits,
   });
-}
-
-export function Toasts(): ReactElement {
-  return <Toaster theme="system" position="top-center" />;
 }
