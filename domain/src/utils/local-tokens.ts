@@ -10,15 +10,16 @@ export const LOCAL_TOKENS = {
   failingAccount: 'acct_fails',
 } as const;
 
-const TEST_CARDS: Partial<Record<string, string>> = {
-  '4000000000009995': LOCAL_TOKENS.declined,
-  '4000000000000119': LOCAL_TOKENS.timeout,
-  '4000000000000341': LOCAL_TOKENS.captureFails,
-};
+export const TEST_CARDS = [
+  { outcome: 'ok', number: '4242424242424242' },
+  { outcome: 'declined', number: '4000000000009995' },
+  { outcome: 'timeout', number: '4000000000000119' },
+  { outcome: 'captureFails', number: '4000000000000341' },
+] as const;
 
-/** Any number but the test cards' is approved. */
+/** Any other number is approved. */
 export function toLocalCardToken(cardDigits: string): string {
-  return TEST_CARDS[cardDigits] ?? LOCAL_TOKENS.ok;
+  return LOCAL_TOKENS[TEST_CARDS.find(({ number }) => number === cardDigits)?.outcome ?? 'ok'];
 }
 
 /** An account number of nothing but zeros fails its payouts. */

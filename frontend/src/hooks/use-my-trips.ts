@@ -1,0 +1,43 @@
+// The Trips tab: which list is showing, and all four lists, so that each is there offline.
+import type { Role } from '@carpool/domain/contracts/user-contract';
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { refreshBookings } from '../api/booking-api';
+import { myBookingsQuery, myTripsQuery, type MyBookings, type MyTrips, type When } from '../api/my-trips-api';
+import { useMe } from './use-me';
+
+interface MyTripsState {
+  role: Role;
+  when: When;
+  show: (role: Role, when: When) => void;
+  bookings: UseInfiniteQueryResult<InfiniteData<MyBookings>>;
+  trips: UseInfiniteQueryResult<InfiniteData<MyTrips>>;
+  /** Requests that wait for this user's answer. */
+  requestCount: number;
+  refresh: () => Promise<void>;
+}
+
+export function useMyTrips(): MyTripsState {
+  const { roles } = useMe();
+  const [chosen, setChosen] = useState<{ role: Role; when: When }>();
+  const bookings = {
+    upcoming: useInfiniteQuery(myBookingsQuery('upcoming')),
+    past: useInfiniteQuery(myBookingsQuery('past')),
+  };
+  const trips = { upcoming: useInfiniteQuery(myTripsQuery('upcoming')), past: useInfiniteQuery(myTripsQuery('past')) };
+
+  const toDrive = trips.upcoming.data?.pages.flatMap((page) => page.trips) ?? [];
+  const requestCount = toDrive.reduce((sum, trip) => sum + trip.requestCount, 0);
+  const hasRides = Boolean(bookings.upcoming.data?.pages[0]?.bookings.length);
+  const isDriving = !hasRides && (toDrive.length > 0 || !roles.includes('passenger'));
+  const { role, when } = chosen ?? { role: isDriving ? 'driver' : 'passenger', when: 'upcoming' };
+  return {
+    role,
+    when,
+    show: (role, when) => setChosen({ role, when }),
+    bookings: bookings[when],
+    trips: trips[when],
+    requestCount,
+    refresh: refreshBookings,
+  };
+}
