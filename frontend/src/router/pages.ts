@@ -11,6 +11,16 @@ import { SearchPage } from '../pages/search/search';
 import { TripDetailPage } from '../pages/trip-detail/trip-detail';
 
 // bookings and money
+import { BookingConfirmedPage } from '../pages/booking-confirmed/booking-confirmed';
+import { BookingPage } from '../pages/booking/booking';
+import { CardsPage } from '../pages/cards/cards';
+import { CheckoutPage } from '../pages/checkout/checkout';
+import { DriverTripPage } from '../pages/driver-trip/driver-trip';
+import { EarningsPage } from '../pages/earnings/earnings';
+import { PaymentHistoryPage } from '../pages/payment-history/payment-history';
+import { ReceiptPage } from '../pages/receipt/receipt';
+import { RewardsPage } from '../pages/rewards/rewards';
+import { TripsPage } from '../pages/trips/trips';
 
 // chat
 import { BlockedPage } from '../pages/blocked/blocked';
@@ -37,7 +47,7 @@ export const TAB_PAGES: { [Name in keyof TabParams]?: ComponentType<PageProps<Na
   Search: SearchPage,
   Publish: PublishPage,
 
-  // Trips
+  Trips: TripsPage,
 
   Inbox: InboxPage,
 
@@ -54,6 +64,15 @@ export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: Compo
   Series: EditSeriesPage,
 
   // bookings and money
+  BookingConfirmed: BookingConfirmedPage,
+  Booking: BookingPage,
+  Cards: CardsPage,
+  Checkout: CheckoutPage,
+  DriverTrip: DriverTripPage,
+  Earnings: EarningsPage,
+  PaymentHistory: PaymentHistoryPage,
+  Receipt: ReceiptPage,
+  Rewards: RewardsPage,
 
   // chat
   Thread: ThreadPage,

@@ -59,7 +59,11 @@ export function BookingConfirmedPage({ route }: PageProps<'BookingConfirmed'>): 
     </View>
   );
   return (
-    <Screen title={t('booking.confirmed.requested')} hero={query.data && <Headline booking={query.data} />} footer={footer}>
+    <Screen
+      title={t('booking.confirmed.requested')}
+      hero={query.data && <Headline booking={query.data} />}
+      footer={footer}
+    >
       <QueryState query={query}>
         {(booking) => (
           <>

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { useBooking } from '@/src/hooks/use-booking';
-import { findOtherSide, isUnderWay } from '@/src/i18n/booking-text';
-import { useI18n, type I18n } from '@/src/i18n/i18n';
+import { useBooking, useCanFollow } from '@/src/hooks/use-booking';
+import { findOtherSide } from '@/src/i18n/booking-text';
+import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
-import type { AppNavigation, PageProps } from '@/src/router/routes';
+import type { PageProps } from '@/src/router/routes';
 import { BookingMenu } from './components/booking-menu';
 import { BookingNotices } from './components/booking-notices';
 import { InsuranceNotice } from './components/insurance-notice';
@@ -19,9 +19,13 @@ import { MoneyCard } from './components/money-card';
 import { PeopleCard } from './components/people-card';
 import { RequestAnswer } from './components/request-answer';
 
-function drawMainAction(booking: BookingDetail, navigation: AppNavigation, { t }: I18n): ReactElement | null {
+function useMainAction(booking: BookingDetail | undefined): ReactElement | null {
+  const { t } = useI18n();
+  const navigation = useAppNavigation();
+  const canFollow = useCanFollow(booking);
+  if (!booking) return null;
   if (booking.actions.includes('accept')) return <RequestAnswer booking={booking} />;
-  if (isUnderWay(booking)) {
+  if (canFollow) {
     const follow = (): void => navigation.navigate('LiveTrip', { id: booking.tripId });
     return <Button icon={Radio} label={t('booking.liveTrip')} onPress={follow} />;
   }
@@ -31,15 +35,15 @@ function drawMainAction(booking: BookingDetail, navigation: AppNavigation, { t }
 }
 
 export function BookingPage({ route }: PageProps<'Booking'>): ReactElement {
-  const i18n = useI18n();
-  const navigation = useAppNavigation();
+  const { t } = useI18n();
   const query = useBooking(route.params.id);
   const { data } = query;
+  const mainAction = useMainAction(data);
   return (
     <Screen
-      title={i18n.t('booking.detail.title')}
+      title={t('booking.detail.title')}
       subtitle={data && `${data.pickup.city} → ${data.dropoff.city}`}
-      footer={data && drawMainAction(data, navigation, i18n)}
+      footer={mainAction}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

@@ -39,7 +39,11 @@ function Months({ payments }: { payments: Payment[] }): ReactElement {
   const monthOf = (payment: Payment): string => format.date(payment.at, 'month');
   if (payments.length === 0) {
     return (
-      <EmptyState icon={ReceiptText} title={t('wallet.history.emptyTitle')} message={t('wallet.history.emptyMessage')} />
+      <EmptyState
+        icon={ReceiptText}
+        title={t('wallet.history.emptyTitle')}
+        message={t('wallet.history.emptyMessage')}
+      />
     );
   }
   return (
@@ -58,7 +62,9 @@ export function PaymentHistoryPage(): ReactElement {
   const query = usePayments();
   return (
     <Screen title={t('wallet.history.title')} onRefresh={query.refetch}>
-      <QueryState query={query}>{({ pages }) => <Months payments={pages.flatMap((page) => page.payments)} />}</QueryState>
+      <QueryState query={query}>
+        {({ pages }) => <Months payments={pages.flatMap((page) => page.payments)} />}
+      </QueryState>
       <LoadMore query={query} />
     </Screen>
   );

@@ -20,7 +20,9 @@ export function ReceiptPage({ route }: PageProps<'Receipt'>): ReactElement {
     <Screen title={t('wallet.receipt.title')} onRefresh={receiptQuery.refetch}>
       <QueryState query={bookingQuery}>
         {(booking) => (
-          <QueryState query={receiptQuery}>{(receipt) => <ReceiptPaper booking={booking} receipt={receipt} />}</QueryState>
+          <QueryState query={receiptQuery}>
+            {(receipt) => <ReceiptPaper booking={booking} receipt={receipt} />}
+          </QueryState>
         )}
       </QueryState>
       <Button

@@ -63,7 +63,12 @@ export function ReasonSheet({ open, onClose, suggestions, children, ...props }: 
       {suggestions && (
         <ChipRow>
           {suggestions.map((text) => (
-            <Chip key={text} label={text} selected={text === reason} onPress={() => setReason(text === reason ? '' : text)} />
+            <Chip
+              key={text}
+              label={text}
+              selected={text === reason}
+              onPress={() => setReason(text === reason ? '' : text)}
+            />
           ))}
         </ChipRow>
       )}

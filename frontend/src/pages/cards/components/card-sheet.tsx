@@ -5,11 +5,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Chip, ChipRow } from '@/components/chip';
 import { FormInput } from '@/components/input';
-import { FailureNotice, Notice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
+import { SubmitButton } from '@/components/submit-button';
 import { useSchemaForm } from '@/src/hooks/use-schema-form';
 import { useTerms } from '@/src/hooks/use-terms';
 import { useI18n } from '@/src/i18n/i18n';
@@ -55,9 +55,8 @@ export function CardSheet({ submitLabel, onCard, onClose, children }: CardSheetP
       open
       title={t('wallet.cards.add')}
       onClose={onClose}
-      footer={<Button label={submitLabel} busy={form.isSubmitting} onPress={form.submit} />}
+      footer={<SubmitButton label={submitLabel} form={form} />}
     >
-      <FailureNotice message={form.failure} />
       <FormInput
         {...digits}
         name="number"

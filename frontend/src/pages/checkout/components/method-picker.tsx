@@ -37,7 +37,14 @@ export function MethodPicker({ method, disabled }: { method: PaymentMethod; disa
           {method.cards.map((card) => {
             const { name, expiry } = describeCard(card, i18n);
             return (
-              <RadioCard key={card.id} icon={CreditCard} tone="blue" label={name} hint={expiry} {...optionOf(card.id)} />
+              <RadioCard
+                key={card.id}
+                icon={CreditCard}
+                tone="blue"
+                label={name}
+                hint={expiry}
+                {...optionOf(card.id)}
+              />
             );
           })}
           <RadioCard

@@ -15,6 +15,7 @@ export function DriveBar({ trip }: { trip: DrivenTrip }): ReactElement {
   const { start, complete, askToComplete } = useTripActions(trip.id);
   const step = trip.status === 'started' ? 'complete' : 'start';
   const isTooEarly = !trip.actions.includes(step);
+  const follow = (): void => navigation.navigate('LiveTrip', { id: trip.id });
   return (
     <>
       {step === 'start' ? (
@@ -23,16 +24,11 @@ export function DriveBar({ trip }: { trip: DrivenTrip }): ReactElement {
           label={t('booking.drive.start')}
           disabled={isTooEarly}
           busy={start.isPending}
-          onPress={() => start.mutate()}
+          onPress={() => start.mutate(undefined, { onSuccess: follow })}
         />
       ) : (
         <View className="flex-row gap-2">
-          <Button
-            variant="secondary"
-            className="flex-1 px-2"
-            label={t('booking.liveTrip')}
-            onPress={() => navigation.navigate('LiveTrip', { id: trip.id })}
-          />
+          <Button variant="secondary" className="flex-1 px-2" label={t('booking.liveTrip')} onPress={follow} />
           <Button
             className="flex-1 px-2"
             label={t('booking.drive.complete')}

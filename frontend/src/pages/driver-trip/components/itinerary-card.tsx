@@ -48,7 +48,13 @@ export function ItineraryCard({ trip, riders }: { trip: DrivenTrip; riders: Book
           className="h-44"
           label={t('booking.detail.map', { from: trip.originPlace.label, to: trip.destPlace.label })}
           polyline={itinerary.polyline}
-          markers={calls.map(({ place: { placeId, lat, lng, label }, kind }) => ({ id: placeId, lat, lng, label, kind }))}
+          markers={calls.map(({ place: { placeId, lat, lng, label }, kind }) => ({
+            id: placeId,
+            lat,
+            lng,
+            label,
+            kind,
+          }))}
         />
       )}
       <RouteRail

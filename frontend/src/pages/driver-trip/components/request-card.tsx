@@ -25,7 +25,11 @@ export function RequestCard({ booking }: { booking: BookingDetail }): ReactEleme
         <Badge
           icon={Clock}
           tone="blue"
-          label={detourMin > 0 ? t('booking.request.adds', { time: format.duration(detourMin) }) : t('booking.request.noDetour')}
+          label={
+            detourMin > 0
+              ? t('booking.request.adds', { time: format.duration(detourMin) })
+              : t('booking.request.noDetour')
+          }
         />
       </ChipRow>
       <MoneyRow label={t('booking.detail.youEarn')} cents={booking.earningCents} variant="total" />

@@ -49,7 +49,12 @@ export function TripMenu({ trip }: { trip: DrivenTrip }): ReactElement {
           onPress={() => navigate('Republish', { id, way: 'again' })}
         />
         {trip.actions.includes('cancel') && (
-          <MenuRow icon={CircleX} tone="red" label={t('booking.cancelTrip.action')} onPress={() => setCancelling(true)} />
+          <MenuRow
+            icon={CircleX}
+            tone="red"
+            label={t('booking.cancelTrip.action')}
+            onPress={() => setCancelling(true)}
+          />
         )}
       </MenuGroup>
       <CancelTripSheet trip={trip} open={isCancelling} onClose={() => setCancelling(false)} />

@@ -6,8 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { FormInput } from '@/components/input';
 import { MenuGroup, MenuRow } from '@/components/menu';
-import { FailureNotice, Notice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { usePayoutAccountForm } from '@/src/hooks/use-earnings';
 import { useTerms } from '@/src/hooks/use-terms';
@@ -20,13 +21,8 @@ const FIELDS = ['transit', 'institution', 'account'] as const;
 function AccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useI18n();
   const isSandbox = useTerms().data?.mode === 'sandbox';
-  const { control, submit, isSubmitting, failure } = usePayoutAccountForm(onClose);
-  const footer = (
-    <>
-      <FailureNotice message={failure} />
-      <Button label={t('wallet.account.save')} busy={isSubmitting} onPress={submit} />
-    </>
-  );
+  const form = usePayoutAccountForm(onClose);
+  const footer = <SubmitButton label={t('wallet.account.save')} form={form} />;
   return (
     <Sheet open title={t('wallet.account.title')} onClose={onClose} footer={footer}>
       <Text variant="small" tone="muted">
@@ -37,19 +33,24 @@ function AccountSheet({ onClose }: { onClose: () => void }): ReactElement {
         return (
           <FormInput
             key={name}
-            control={control}
+            control={form.control}
             name={name}
             label={t(`wallet.account.${name}`)}
             placeholder={t(min === max ? 'wallet.account.digits' : 'wallet.account.digitRange', { min, max })}
             inputMode="numeric"
             autoComplete="off"
-            onSubmitEditing={submit}
+            onSubmitEditing={form.submit}
           />
         );
       })}
       <PrivacyNote message={t('wallet.account.privacy')} />
       {isSandbox && (
-        <Notice tone="blue" icon={FlaskConical} title={t('wallet.testCards.title')} message={t('wallet.account.test')} />
+        <Notice
+          tone="blue"
+          icon={FlaskConical}
+          title={t('wallet.testCards.title')}
+          message={t('wallet.account.test')}
+        />
       )}
     </Sheet>
   );

@@ -69,7 +69,11 @@ function Movements({ booking, receipt }: PaperProps): ReactElement {
       <Divider />
       {receipt.payments.map(({ id, kind, amountCents, at }) => (
         <View key={id}>
-          <MoneyRow label={t(`wallet.history.${kind}`)} cents={amountCents} variant={kind === 'refund' ? 'saving' : 'line'} />
+          <MoneyRow
+            label={t(`wallet.history.${kind}`)}
+            cents={amountCents}
+            variant={kind === 'refund' ? 'saving' : 'line'}
+          />
           <Text selectable variant="caption" tone="muted">
             {`${format.date(at, 'full')}, ${format.time(at)} · ${t('wallet.receipt.number', { number: id })}`}
           </Text>

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
-import { describeBookingStatus, isUnderWay } from '@/src/i18n/booking-text';
+import { useCanFollow } from '@/src/hooks/use-booking';
+import { describeBookingStatus } from '@/src/i18n/booking-text';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
 import { CancelSheet } from '../../booking/components/cancel-sheet';
@@ -38,6 +39,7 @@ export function BookingCard({ booking }: { booking: BookingDetail }): ReactEleme
   const { t, format } = i18n;
   const navigation = useAppNavigation();
   const [isCancelling, setCancelling] = useState(false);
+  const canFollow = useCanFollow(booking);
   const { id, actions, driver, vehicle } = booking;
   const seats = t('common.seats', { count: booking.seatNumbers.length });
   return (
@@ -47,7 +49,7 @@ export function BookingCard({ booking }: { booking: BookingDetail }): ReactEleme
         date={format.date(booking.pickupAt)}
         onPress={() => navigation.navigate('Booking', { id })}
         actions={[
-          isUnderWay(booking) && {
+          canFollow && {
             label: t('booking.liveTrip'),
             onPress: () => navigation.navigate('LiveTrip', { id: booking.tripId }),
           },

@@ -35,7 +35,8 @@ export function DrivenTripCard({ trip }: { trip: DrivenTrip }): ReactElement {
             onPress: () => navigation.navigate('LiveTrip', { id }),
           },
           !isOver && { label: t(requestCount > 0 ? 'booking.trips.answer' : 'booking.trips.manage'), onPress: open },
-          !isOver && status !== 'started' && { label: t('common.cancel'), tone: 'red', onPress: () => setCancelling(true) },
+          !isOver &&
+            status !== 'started' && { label: t('common.cancel'), tone: 'red', onPress: () => setCancelling(true) },
           unratedId !== undefined && {
             label: t('booking.rate'),
             onPress: () => navigation.navigate('Review', { bookingId: unratedId }),
