@@ -12,7 +12,7 @@ const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 export interface Realtime {
   io: Server;
   toUsers(userIds: string[], event: string, payload: unknown): void;
-  toAgents(event: string, payload: unknown): void;
+  toAgents(event: string, payload: unknown, exceptUserIds?: string[]): void;
   /** Reaches an agent who is also that user only once. */
   toUserAndAgents(userId: string, event: string, payload: unknown): void;
   /** The user's sockets on this process. */
@@ -34,7 +34,7 @@ export function createRealtime(redis: RedisPair | null, corsOrigins: string[]): 
       // Socket.IO takes an empty list of rooms to mean everyone.
       if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
     },
-    toAgents: (event, payload) => io.to(AGENTS_ROOM).emit(event, payload),
+    toAgents: (event, payload, exceptUserIds = []) => io.to(AGENTS_ROOM).except(exceptUserIds.map(userRoom)).emit(event, payload),
     toUserAndAgents: (userId, event, payload) => io.to([userRoom(userId), AGENTS_ROOM]).emit(event, payload),
     findLocalSockets: (userId) =>
       [...(io.sockets.adapter.rooms.get(userRoom(userId)) ?? [])].flatMap((id) => io.sockets.sockets.get(id) ?? []),

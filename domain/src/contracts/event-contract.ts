@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { messageBodyField, messageSchema, seqField, type Message } from './chat-contract';
 import { nothing } from './contract';
 import { idField } from './fields';
+import type { SafetyAlert } from './safety-contract';
+import type { LocationPing } from './tracking-contract';
 
 /** An event that a client sends. Its acknowledgement is `{ data: output }` or `{ error }`. */
 export interface EventContract<Input extends z.ZodType = z.ZodType, Output extends z.ZodType = z.ZodType> {
@@ -53,4 +55,10 @@ export interface ServerEvents {
   'threads:changed': Record<string, never>;
   /** The socket closes soon unless the client sends `session:renew`. */
   'session:expiring': Record<string, never>;
+  /** The newest ping of a batch, to the driver and the passengers who may see the car. */
+  'ping:new': LocationPing;
+  /** To agents and, unless it is an SOS, to the passenger whom it concerns. */
+  'alert:new': SafetyAlert;
+  /** To agents, when that person has answered "I'm fine". */
+  'alert:fine': SafetyAlert;
 }

@@ -70,7 +70,7 @@ export const revokeShareContract = defineContract({
   path: '/shares/:id/revoke',
   summary: 'End a link for good',
   input: byId,
-  output: shareSchema,
+  output: nothing,
 });
 
 /** One person's part of a trip: all of it for the driver, their own leg for a passenger. */

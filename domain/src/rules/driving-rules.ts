@@ -3,6 +3,7 @@ import type { TripAction } from '../contracts/booking-contract';
 import type { TripStatus } from '../contracts/trip-contract';
 import { HOUR_MS, addMs } from '../utils/duration';
 
+export const START_EARLY_MS = HOUR_MS;
 export const AUTO_COMPLETE_MS = 6 * HOUR_MS;
 export const UNFINISHED_STATUSES: TripStatus[] = ['open', 'full', 'started'];
 
@@ -14,7 +15,7 @@ export interface TripFacts {
 }
 
 export function findStartTime(trip: TripFacts): Date {
-  return addMs(trip.departAt, -HOUR_MS);
+  return addMs(trip.departAt, -START_EARLY_MS);
 }
 
 export function findCompleteTime(trip: TripFacts): Date {

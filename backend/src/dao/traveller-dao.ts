@@ -1,0 +1,32 @@
+// A trip with everyone who has or had a seat in it, and where its car is.
+import type { Prisma } from '../generated/client';
+import type { Watch } from '../tracking/car-watch';
+import type { Db } from './database';
+
+const PERSON = { select: { id: true, name: true, contact: true, language: true } } as const;
+
+const WITH_TRAVELLERS = {
+  driver: PERSON,
+  vehicle: { select: { make: true, model: true, colour: true, plate: true } },
+  watch: true,
+  track: true,
+  bookings: {
+    where: { status: { notIn: ['requested', 'declined'] } },
+    include: { passenger: PERSON },
+    orderBy: { pickupAt: 'asc' },
+  },
+} satisfies Prisma.TripInclude;
+
+export type TravelledTrip = Prisma.TripGetPayload<{ include: typeof WITH_TRAVELLERS; omit: { drivenPlan: true } }>;
+
+export function findTravelledTrip(db: Db, id: string): Promise<TravelledTrip | null> {
+  return db.trip.findUnique({ where: { id }, include: WITH_TRAVELLERS, omit: { drivenPlan: true } });
+}
+
+export function readWatch(trip: TravelledTrip): Watch | null {
+  return (trip.watch?.state ?? null) as Watch | null;
+}
+
+export function findStartedTrips(db: Db, driverId: string): Promise<{ id: string }[]> {
+  return db.trip.findMany({ where: { driverId, status: 'started' }, select: { id: true } });
+}
