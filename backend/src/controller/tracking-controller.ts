@@ -13,6 +13,7 @@ export const postSharePings: Controller<typeof contracts.sendSharePingsContract>
 
 export const getFeeds: Controller<typeof contracts.listFeedsContract> = async ({ app, viewer }) => ({
   feeds: await listFeeds(app, viewer.id),
+  now: app.clock.now().toISOString(),
 });
 
 export const postShare: Controller<typeof contracts.shareTripContract> = ({ app, viewer, input }) =>

@@ -20,7 +20,10 @@ export async function insertReview(db: Db, data: Prisma.ReviewCreateManyInput): 
 }
 
 export async function findReviewPage(db: Db, subjectId: string, paging: Paging): Promise<Page<ReviewRow>> {
-  const rows = await db.review.findMany({ ...queryPage({ subjectId }, 'createdAt', 'desc', paging), include: WITH_AUTHOR });
+  const rows = await db.review.findMany({
+    ...queryPage({ subjectId }, 'createdAt', 'desc', paging),
+    include: WITH_AUTHOR,
+  });
   return toPage(rows, paging.limit, ({ createdAt, id }) => toTimeCursor(createdAt, id));
 }
 

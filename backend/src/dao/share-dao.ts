@@ -28,7 +28,10 @@ export async function markShareSent(db: Db, id: string, contactIds: string[]): P
 }
 
 export async function markShareRevoked(db: Db, id: string): Promise<void> {
-  await db.locationShare.updateMany({ where: { id }, data: { revoked: true, ownLat: null, ownLng: null, ownAt: null } });
+  await db.locationShare.updateMany({
+    where: { id },
+    data: { revoked: true, ownLat: null, ownLng: null, ownAt: null },
+  });
 }
 
 /** A position that is older than the one kept changes nothing. */

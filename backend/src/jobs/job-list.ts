@@ -10,6 +10,7 @@ import { payDueEarnings } from '../service/payout-service';
 import { expireRequests } from '../service/request-service';
 import { eraseExpiredRecords } from '../service/retention-service';
 import { erasePastRouteAlerts, fireRouteAlerts } from '../service/route-alert-service';
+import { eraseOldPositions, keepTracks } from '../service/safety-retention-service';
 import { extendDueSeries } from '../service/series-service';
 import { pruneChangeLog } from '../service/trip-feed-service';
 import type { Job } from './sweep';
@@ -22,6 +23,8 @@ export const JOBS: Job[] = [
   { name: 'expire-requests', everyMs: 5 * SECOND_MS, run: expireRequests },
   { name: 'complete-overdue-trips', everyMs: MINUTE_MS, run: completeOverdueTrips },
   { name: 'pay-due-earnings', everyMs: MINUTE_MS, run: payDueEarnings },
+  { name: 'keep-tracks', everyMs: 30 * SECOND_MS, run: keepTracks },
+  { name: 'erase-old-positions', everyMs: 10 * MINUTE_MS, run: eraseOldPositions },
   { name: 'extend-series', everyMs: MINUTE_MS, run: extendDueSeries },
   { name: 'fire-route-alerts', everyMs: 5 * SECOND_MS, run: fireRouteAlerts },
   { name: 'erase-past-route-alerts', everyMs: 10 * MINUTE_MS, run: erasePastRouteAlerts },

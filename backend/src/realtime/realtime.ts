@@ -34,7 +34,8 @@ export function createRealtime(redis: RedisPair | null, corsOrigins: string[]): 
       // Socket.IO takes an empty list of rooms to mean everyone.
       if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
     },
-    toAgents: (event, payload, exceptUserIds = []) => io.to(AGENTS_ROOM).except(exceptUserIds.map(userRoom)).emit(event, payload),
+    toAgents: (event, payload, exceptUserIds = []) =>
+      io.to(AGENTS_ROOM).except(exceptUserIds.map(userRoom)).emit(event, payload),
     toUserAndAgents: (userId, event, payload) => io.to([userRoom(userId), AGENTS_ROOM]).emit(event, payload),
     findLocalSockets: (userId) =>
       [...(io.sockets.adapter.rooms.get(userRoom(userId)) ?? [])].flatMap((id) => io.sockets.sockets.get(id) ?? []),

@@ -6,6 +6,7 @@ import { installationRoutes } from './installation-router';
 import { moneyRoutes } from './money-router';
 import { placeRoutes } from './place-router';
 import type { Route } from './route';
+import { safetyRoutes } from './safety-router';
 import { tripRoutes } from './trip-router';
 
 export const ROUTES: Route[] = [
@@ -13,6 +14,7 @@ export const ROUTES: Route[] = [
   ...placeRoutes,
   ...tripRoutes,
   ...bookingRoutes,
+  ...safetyRoutes,
   ...chatRoutes,
   ...moneyRoutes,
   ...accountRoutes,

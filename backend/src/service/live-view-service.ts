@@ -21,7 +21,17 @@ export function toAlert({ id, tripId, userId, kind, at, lat, lng, fineAt }: Aler
   const town = lat === null || lng === null ? undefined : findNearestTown({ lat, lng });
   const toIso = (instant: Date): string => (town ? toZonedIso(instant, town.timeZone) : instant.toISOString());
   const near = town ? `${town.city}, ${town.province}` : null;
-  return { id, tripId, userId, kind: kind as AlertKind, at: toIso(at), lat, lng, near, fineAt: fineAt && toIso(fineAt) };
+  return {
+    id,
+    tripId,
+    userId,
+    kind: kind as AlertKind,
+    at: toIso(at),
+    lat,
+    lng,
+    near,
+    fineAt: fineAt && toIso(fineAt),
+  };
 }
 
 function locateCar({ trip, ride, isDriver, isCutShort }: Traveller, course: Course): Fix | null {
@@ -54,7 +64,8 @@ async function describeRide(
   const { trip, user, ride, isCutShort } = traveller;
   const [watch, span, { plan }] = [readWatch(trip), toSpan(course, ride), course];
   const isWholeRoute = span.fromM === 0 && span.toM === plan.distanceM;
-  const eta = watch && !isCutShort && !hasArrived(watch, span) ? estimateArrivalMs(course, watch, span) : ride.dropoffAt;
+  const eta =
+    watch && !isCutShort && !hasArrived(watch, span) ? estimateArrivalMs(course, watch, span) : ride.dropoffAt;
   return {
     now: app.clock.now().toISOString(),
     stage: findStage(traveller, course),
@@ -72,7 +83,12 @@ function describeTrack({ trip, ride, isDriver, isCutShort }: Traveller, course: 
   return isDriver ? trip.track.polyline : cutLine(trip.track.polyline, toSpan(course, ride));
 }
 
-export async function getLiveTrip(app: AppContext, userId: string, tripId: string, language: Language): Promise<LiveTrip> {
+export async function getLiveTrip(
+  app: AppContext,
+  userId: string,
+  tripId: string,
+  language: Language,
+): Promise<LiveTrip> {
   const traveller = await requireTraveller(app.db, tripId, userId);
   const course = await getCourse(app, traveller.trip);
   const isTripOpen = isOpen(traveller.trip, app.clock.now());

@@ -12,7 +12,14 @@ import { readPings } from '../tracking/ping-batch';
 import { randomToken } from '../utils/keys';
 import { writeToContacts } from './contact-service';
 import { writeShareLetter } from './safety-letters';
-import { AFTER_TRIP_MS, findClosingTime, findTraveller, isOpen, lockTraveller, type Traveller } from './traveller-service';
+import {
+  AFTER_TRIP_MS,
+  findClosingTime,
+  findTraveller,
+  isOpen,
+  lockTraveller,
+  type Traveller,
+} from './traveller-service';
 
 export const toShareUrl = (app: AppContext, { token }: shares.ShareRow): string => `${app.publicUrl()}/share/${token}`;
 
@@ -37,7 +44,12 @@ export function shareTrip(app: AppContext, userId: string, tripId: string): Prom
   return inTransaction(app, async ({ db }) => {
     const traveller = await lockTraveller(db, tripId, userId, app.clock.now());
     const share = await openShare(db, traveller);
-    const sentTo = await writeToContacts(db, traveller, writeShareLetter(traveller, toShareUrl(app, share)), share.sentTo);
+    const sentTo = await writeToContacts(
+      db,
+      traveller,
+      writeShareLetter(traveller, toShareUrl(app, share)),
+      share.sentTo,
+    );
     await shares.markShareSent(db, share.id, [...share.sentTo, ...sentTo]);
     return toShare(app, share, traveller);
   });

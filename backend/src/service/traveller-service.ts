@@ -49,7 +49,9 @@ function toTraveller(trip: TravelledTrip, userId: string): Traveller | null {
   const bookings = own.filter((booking) => (isCutShort ? wasCutShort(booking, trip) : isRidden(booking)));
   const [first] = bookings;
   if (!first) return null;
-  const { dropoffPlaceId, dropoffAt } = bookings.reduce((last, next) => (next.dropoffAt > last.dropoffAt ? next : last));
+  const { dropoffPlaceId, dropoffAt } = bookings.reduce((last, next) =>
+    next.dropoffAt > last.dropoffAt ? next : last,
+  );
   return { trip, user: first.passenger, isDriver: false, ride: { ...first, dropoffPlaceId, dropoffAt }, isCutShort };
 }
 

@@ -42,7 +42,8 @@ export const listFeedsContract = defineContract({
   path: '/me/feeds',
   summary: 'Where the user’s phone should be sending its position now',
   input: nothing,
-  output: z.object({ feeds: z.array(feedSchema) }),
+  /** Pings are timed by `now`, the server's clock. */
+  output: z.object({ feeds: z.array(feedSchema), now: z.string() }),
 });
 
 const shareSchema = z.object({
