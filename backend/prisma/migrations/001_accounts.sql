@@ -34,8 +34,11 @@ CREATE TABLE users (
   is_agent          boolean NOT NULL DEFAULT false,
   suspended_at      timestamptz,
   deleted_at        timestamptz,
+  -- Set while a suspension or deletion has bookings to settle. The sweep takes over from then on.
+  settle_at         timestamptz,
   created_at        timestamptz NOT NULL
 );
+CREATE INDEX users_settling ON users (settle_at) WHERE settle_at IS NOT NULL;
 CREATE INDEX users_photo ON users (photo_id) WHERE photo_id IS NOT NULL;
 
 -- Keyed hashes of contacts and ID photos. They outlive an account, so that its record follows the person.

@@ -46,6 +46,7 @@ model User {
   isAgent         Boolean   @default(false) @map("is_agent")
   suspendedAt     DateTime? @map("suspended_at") @db.Timestamptz
   deletedAt       DateTime? @map("deleted_at") @db.Timestamptz
+  settleAt        DateTime? @map("settle_at") @db.Timestamptz
   createdAt       DateTime  @map("created_at") @db.Timestamptz
 
   marks     UserMark[]

@@ -1,9 +1,10 @@
 // Profiles and identity checks.
 import type * as contracts from '@carpool/domain/contracts/user-contract';
+import { deleteAccount } from '../service/closure-service';
 import { submitIdentity } from '../service/identity-service';
 import { getPublicProfile, getUser, setPhoto, updateProfile } from '../service/user-service';
 import { toUser } from '../service/user-views';
-import type { Controller, OpenController } from './controller';
+import { done, type Controller, type OpenController } from './controller';
 
 export const getMe: Controller<typeof contracts.getMeContract> = ({ app, viewer }) => getUser(app, viewer.id);
 
@@ -14,6 +15,9 @@ export const postPhoto: Controller<typeof contracts.setPhotoContract> = ({ app, 
   const [photo] = files as [Buffer];
   return setPhoto(app, viewer.id, photo);
 };
+
+export const postDeletion: Controller<typeof contracts.deleteMeContract> = ({ app, viewer }) =>
+  done(deleteAccount(app, viewer.id));
 
 export const getProfile: OpenController<typeof contracts.getProfileContract> = ({ app, input }) =>
   getPublicProfile(app, input.id);

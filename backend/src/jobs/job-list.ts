@@ -1,5 +1,6 @@
 // Every timer of the product, in the order in which they run when the sandbox's clock moves.
 import { MINUTE_MS, SECOND_MS } from '@carpool/domain/utils/duration';
+import { settleOverdueAccounts } from '../service/closure-service';
 import { sendDueLetters } from '../service/delivery-service';
 import { completeOverdueTrips } from '../service/driving-service';
 import { expireHolds } from '../service/hold-service';
@@ -18,6 +19,7 @@ import type { Job } from './sweep';
 export const JOBS: Job[] = [
   { name: 'drop-undecided-identity-checks', everyMs: 10 * MINUTE_MS, run: dropUndecidedChecks },
   { name: 'erase-expired-records', everyMs: 10 * MINUTE_MS, run: eraseExpiredRecords },
+  { name: 'settle-closed-accounts', everyMs: MINUTE_MS, run: settleOverdueAccounts },
   { name: 'finish-payment-steps', everyMs: 5 * SECOND_MS, run: finishOverdueSteps },
   { name: 'expire-holds', everyMs: 5 * SECOND_MS, run: expireHolds },
   { name: 'expire-requests', everyMs: 5 * SECOND_MS, run: expireRequests },

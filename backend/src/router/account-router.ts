@@ -3,7 +3,7 @@ import * as auth from '@carpool/domain/contracts/auth-contract';
 import * as user from '@carpool/domain/contracts/user-contract';
 import * as vehicle from '@carpool/domain/contracts/vehicle-contract';
 import { postCode, postRefresh, postSignOut, postVerify } from '../controller/auth-controller';
-import { getMe, getProfile, postIdentity, postMe, postPhoto } from '../controller/user-controller';
+import { getMe, getProfile, postDeletion, postIdentity, postMe, postPhoto } from '../controller/user-controller';
 import { getVehicles, postVehicle, postVehicleRemoval } from '../controller/vehicle-controller';
 import { route, type Route } from './route';
 
@@ -18,6 +18,7 @@ export const accountRoutes: Route[] = [
   route(user.getMeContract, 'user', getMe),
   route(user.updateMeContract, 'user', postMe),
   route(user.setPhotoContract, 'user', postPhoto, UPLOADS),
+  route(user.deleteMeContract, 'user', postDeletion),
   route(user.getProfileContract, 'public', getProfile),
   route(user.submitIdentityContract, 'user', postIdentity, UPLOADS),
   route(vehicle.addVehicleContract, 'user', postVehicle),

@@ -2,6 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, type SignedIn } from '@carpool/domain/contracts/auth-contract';
 import { accountSuspended, codeExpired, codeNotSent, codeWrong } from '@carpool/domain/refusals/account-refusals';
+import { stillRunning } from '@carpool/domain/refusals/common-refusals';
 import { addMs, MINUTE_MS } from '@carpool/domain/utils/duration';
 import type { Language } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
@@ -49,6 +50,7 @@ export async function sendCode(app: AppContext, typedContact: string, language: 
 
 export async function signIn(app: AppContext, user: UserRow): Promise<SignedIn> {
   if (user.suspendedAt) throw accountSuspended();
+  if (user.deletedAt) throw stillRunning();
   return { ...(await openSession(app, user.id)), user: toUser(user) };
 }
 
