@@ -12,7 +12,7 @@ export interface GeoPlace extends Omit<Place, 'label'> {
   population: number;
 }
 
-export interface Waypoint {
+interface Waypoint {
   placeId: string;
   /** Whole metres and minutes from the start. */
   atM: number;

@@ -44,14 +44,10 @@ function findPosition(placeId: string): GeoPlace | undefined {
   return { ...town, ...position, placeId: toPositionId(position), label, kind: 'position', index: -1, population: 0 };
 }
 
-export function findPlace(placeId: string): GeoPlace | undefined {
-  const index = indexes.get(placeId);
-  return index === undefined ? findPosition(placeId) : PLACES[index];
-}
-
 /** Refuses an unknown id, naming the input field that held it. */
 export function requirePlace(placeId: string, field = 'placeId'): GeoPlace {
-  const place = findPlace(placeId);
+  const index = indexes.get(placeId);
+  const place = index === undefined ? findPosition(placeId) : PLACES[index];
   if (!place) throw unknownPlace(field);
   return place;
 }

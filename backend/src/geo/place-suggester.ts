@@ -88,13 +88,14 @@ function matchStart(words: string[]): GeoPlace[] {
   );
 }
 
-/** The last words may be a province, or the start of one. */
-function matchWithProvince(words: string[]): GeoPlace[] {
-  return words.slice(1).flatMap((_, i) => {
+/** Tries all the words as a name, and then the last ones as a province, or the start of one. */
+function matchWithProvince(words: string[], match: (name: string[]) => GeoPlace[]): GeoPlace[] {
+  const inProvince = words.slice(1).flatMap((_, i) => {
     const tail = words.slice(i + 1).join('');
     const codes = PROVINCE_KEYS.filter(({ key }) => key.startsWith(tail)).map(({ code }) => code);
-    return codes.length > 0 ? matchStart(words.slice(0, i + 1)).filter(({ province }) => codes.includes(province)) : [];
+    return codes.length > 0 ? match(words.slice(0, i + 1)).filter(({ province }) => codes.includes(province)) : [];
   });
+  return [...new Set([...match(words), ...inProvince])].slice(0, MAX_SUGGESTIONS);
 }
 
 function matchMisspelt(words: string[]): GeoPlace[] {
@@ -114,8 +115,8 @@ const suggestions = new LRUCache<string, GeoPlace[]>({
   memoMethod: (typed) => {
     const words = toWords(typed).filter((word, i) => i === 0 || word !== 'canada');
     if (words.length === 0) return [];
-    const found = [...matchStart(words), ...matchWithProvince(words)];
-    return [...new Set(found.length > 0 ? found : matchMisspelt(words))].slice(0, MAX_SUGGESTIONS);
+    const found = matchWithProvince(words, matchStart);
+    return found.length > 0 ? found : matchWithProvince(words, matchMisspelt);
   },
 });
 

@@ -5,7 +5,7 @@ import type { GeoPlace } from './geo-types';
 import { decodePath, measureM } from './geometry';
 import { PointIndex } from './point-index';
 
-export interface Edge {
+interface Edge {
   metres: number;
   minutes: number;
   highway: string;
@@ -15,7 +15,7 @@ export interface Edge {
   ferry?: FerryRecord;
 }
 
-export interface RoadNode extends LatLng {
+interface RoadNode extends LatLng {
   index: number;
 }
 
@@ -30,7 +30,7 @@ const tolls = new Map(readGeoFile('inputs/tolls').map((toll) => [toll.id, toll])
 
 export const NODES: readonly RoadNode[] = decodePath(file.nodes).map(({ lat, lng }, index) => ({ lat, lng, index }));
 
-export const EDGES: readonly Edge[] = file.edges.map(([, , metres, minutes, highway, charge, polyline]) => {
+const EDGES: readonly Edge[] = file.edges.map(([, , metres, minutes, highway, charge, polyline]) => {
   const ferry = ferries.get(charge);
   return { metres, minutes, highway, polyline, ferry, toll: ferry ?? tolls.get(charge) };
 });

@@ -4,7 +4,7 @@ import { requirePlace } from './place-catalogue';
 import { ARC_STARTS, FIRST_ARCS, NEXT_ARCS, NODES, WEIGHTS } from './road-graph';
 
 /** The best ways from one node. Only the entries of `settled` nodes are final. */
-export interface Tree {
+interface Tree {
   totals: Float64Array;
   /** The arc by which each node is reached. */
   arcs: Int32Array;

@@ -3,7 +3,7 @@ import type { RouteChoice } from '@carpool/domain/contracts/place-contract';
 import type { Language } from '@carpool/domain/utils/text';
 import type { Route } from './geo-types';
 
-export type RouteView = Omit<RouteChoice, 'suggestedCents' | 'minCents' | 'maxCents'>;
+type RouteView = Omit<RouteChoice, 'suggestedCents' | 'minCents' | 'maxCents'>;
 
 /** To one decimal. Prices start from this figure, so that they agree with the distance shown. */
 export const toDistanceKm = (metres: number): number => Math.round(metres / 100) / 10;

@@ -53,7 +53,7 @@ export type Ferry = z.infer<typeof ferrySchema>;
 export const tollSchema = z.object({ name: z.string(), kind: z.enum(['road', 'ferry']), cents: z.int() });
 export type Toll = z.infer<typeof tollSchema>;
 
-export const routeChoiceSchema = z.object({
+const routeChoiceSchema = z.object({
   /** The highway that sets this route apart, such as "A-20" or "ON-401". Send it back to choose the route. */
   via: z.string(),
   distanceKm: z.number(),
@@ -100,7 +100,7 @@ export const getDirectionsContract = defineContract({
 });
 
 /** Lines and rings are encoded like a route's polyline. Draw them in this order, over the colour of water. */
-export const baseMapSchema = z.object({
+const baseMapSchema = z.object({
   land: z.array(z.string()),
   lakes: z.array(z.string()),
   /** Islands in those lakes. */

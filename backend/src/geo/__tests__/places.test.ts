@@ -1,6 +1,6 @@
 import { toPositionId } from '@carpool/domain/contracts/place-contract';
 import { toZonedIso } from '../../utils/zoned-time';
-import { findPlace, PLACES, requirePlace } from '../place-catalogue';
+import { PLACES, requirePlace } from '../place-catalogue';
 import { suggestPlaces } from '../place-suggester';
 
 const suggestIds = (typed: string) => suggestPlaces(typed).map(({ placeId }) => placeId);
@@ -58,13 +58,14 @@ test('each of the 25 largest cities has a well-known meeting place', () => {
 });
 
 test('a position is named after its town, and one abroad is unknown', () => {
-  expect(findPlace(toPositionId({ lat: 43.95971, lng: -78.16512 }))).toMatchObject({
+  expect(requirePlace(toPositionId({ lat: 43.95971, lng: -78.16512 }))).toMatchObject({
     placeId: 'at:43.9597:-78.1651',
     kind: 'position',
     label: { en: 'Near Cobourg, ON', fr: 'Près de Cobourg, ON' },
     cityId: 'cobourg-on',
   });
-  for (const placeId of ['at:48.85:2.35', 'at:99:-999', 'at:NaN:0', 'at:']) expect(findPlace(placeId)).toBeUndefined();
+  for (const placeId of ['at:48.85:2.35', 'at:99:-999', 'at:NaN:0', 'at:'])
+    expect(() => requirePlace(placeId)).toThrow('in Canada');
 });
 
 test.each([

@@ -74,7 +74,7 @@ test.each([
   ['halifax-ns', 'st-johns-nl', 'North Sydney–Port aux Basques', 540],
   ['quebec-qc', 'baie-comeau-qc', 'Baie-Sainte-Catherine–Tadoussac', 20],
   ['vancouver-bc', 'sechelt-bc', 'Horseshoe Bay–Langdale', 70],
-  ['kaslo-bc', 'creston-bc', 'Kootenay Lake', 60],
+  ['nakusp-bc', 'revelstoke-bc', 'Shelter Bay–Galena Bay', 45],
 ])('%s to %s crosses by %s', (from, to, name, durationMin) => {
   expect(plan(from, to).ferries).toMatchObject([{ name: { en: name }, durationMin }]);
 });
