@@ -41,7 +41,7 @@ export function ScreenHeader({
       {goBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
       <View className="flex-1">
         {title !== undefined && (
-          <Text variant={goBack ? 'heading' : 'title'} headingLevel={1} numberOfLines={2} className="leading-tight">
+          <Text variant={goBack ? 'heading' : 'title'} headingLevel={1} numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -97,6 +97,7 @@ export const account = {
     reviews: 'Reviews',
     since: 'Member since',
     public: 'Public profile and reviews',
+    report: 'Report or block',
     travels: 'Travels as',
     idStatus: { none: 'Needed to book or publish', pending: 'Pending', verified: 'Verified', failed: 'Failed' },
     strikes: { one: '%{count} strike', other: '%{count} strikes' },

@@ -99,6 +99,7 @@ export const account: typeof english = {
     reviews: 'Avis',
     since: 'Membre depuis',
     public: 'Profil public et avis',
+    report: 'Signaler ou bloquer',
     travels: 'Voyage comme',
     idStatus: { none: 'Requise pour réserver ou publier', pending: 'En cours', verified: 'Réussie', failed: 'Échouée' },
     strikes: { one: '%{count} avertissement', other: '%{count} avertissements' },

@@ -1,15 +1,19 @@
 // Someone's public profile.
+import Flag from 'lucide-react-native/icons/flag';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
+import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { ChipRow } from '@/components/chip';
 import { MenuGroup, MenuRow } from '@/components/menu';
 import { PreferenceBadges } from '@/components/preferences';
 import { QueryState } from '@/components/query-state';
+import { ReportSheet } from '@/components/report-sheet';
 import { Screen } from '@/components/screen';
 import { usePublicProfile } from '@/src/hooks/use-account';
+import { useMe } from '@/src/hooks/use-me';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
 import type { PageProps } from '@/src/router/routes';
@@ -19,8 +23,13 @@ export function PersonPage({ route }: PageProps<'Person'>): ReactElement {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const profile = usePublicProfile(route.params.id);
+  const isSelf = useMe().id === route.params.id;
+  const [isReporting, setReporting] = useState(false);
+  const report = profile.data && !isSelf && (
+    <IconButton icon={Flag} tone="muted" label={t('account.profile.report')} onPress={() => setReporting(true)} />
+  );
   return (
-    <Screen title={t('common.tabs.Profile')}>
+    <Screen title={t('common.tabs.Profile')} actions={report}>
       <QueryState query={profile}>
         {(person) => (
           <>
@@ -43,6 +52,7 @@ export function PersonPage({ route }: PageProps<'Person'>): ReactElement {
                 onPress={() => navigation.navigate('Reviews', { userId: person.id })}
               />
             </MenuGroup>
+            <ReportSheet open={isReporting} person={person} onClose={() => setReporting(false)} />
           </>
         )}
       </QueryState>
