@@ -12,23 +12,12 @@ import {
   prepareOrder,
   readIntents,
 } from '../../harness/booking-fixtures';
-import { startTestApp, type TestApp } from '../../harness/test-app';
-import { draftTrip, publishDaily, publishTrip, type TripRequest } from '../../harness/trip-fixtures';
-import { reconcile } from '../service/reconcile-service';
+import { draftTrip, publishDaily } from '../../harness/trip-fixtures';
+import { useMoneyServer } from './money-setup';
 
 const { createBookingContract: pay, getQuoteContract: quote, holdSeatsContract: hold } = checkout;
 
-let server: TestApp;
-beforeAll(async () => {
-  server = await startTestApp({ RATE_LIMITS: '1' });
-});
-afterEach(async () => expect(await reconcile(server.app)).toMatchObject({ differences: [], openStepCount: 0 }));
-afterAll(() => server.stop());
-
-async function setUp(changes: Partial<TripRequest> = { seatPriceCents: 2000 }) {
-  const [driver, ana, ben] = [await server.createUser(), await server.createUser(), await server.createUser()];
-  return { driver, ana, ben, trip: await publishTrip(driver, changes) };
-}
+const { server, setUp } = useMoneyServer({ RATE_LIMITS: '1' });
 
 describe('a checkout', () => {
   it('charges what search and the quote showed, on acceptance', async () => {
@@ -93,7 +82,7 @@ describe('a checkout', () => {
     const order = await prepareOrder(ana, trip, { paymentToken: 'tok_timeout' });
     const taps = await Promise.all([ana.attempt(pay, order), ana.attempt(pay, order)]);
     expect(taps.map((tap) => tap.status).sort()).toEqual([200, 409]);
-    await server.advance(11);
+    await server().advance(11);
     expect((await ana.attempt(pay, order)).error?.code).toBe('already_booked');
     expect(await readIntents(ana)).toHaveLength(1);
   });
@@ -112,7 +101,7 @@ describe('a checkout', () => {
     const seats = chooseSeats(trip);
     const order = await prepareOrder(ana, trip);
     expect((await driver.attempt(hold, seats)).error?.code).toBe('own_trip');
-    expect(await (await server.signIn()).attempt(hold, seats)).toMatchObject({
+    expect(await (await server().signIn()).attempt(hold, seats)).toMatchObject({
       status: 403,
       error: { code: 'identity_required' },
     });
@@ -123,7 +112,7 @@ describe('a checkout', () => {
     expect((await ben.attempt(booking.getBookingContract, request)).status).toBe(404);
     expect((await ben.attempt(booking.cancelBookingContract, request)).status).toBe(404);
     expect((await ana.attempt(booking.acceptBookingContract, request)).status).toBe(403);
-    await advanceTo(server, trip.departAt, 1);
+    await advanceTo(ben, trip.departAt, 1);
     expect((await ben.attempt(hold, { ...seats, seatNumbers: [2] })).error?.code).toBe('pickup_passed');
   });
 });
@@ -132,12 +121,12 @@ describe('a hold', () => {
   it('lasts ten minutes', async () => {
     const { ana, ben, trip } = await setUp();
     const order = await prepareOrder(ana, trip);
-    await server.advance(9);
+    await server().advance(9);
     expect(await ben.attempt(hold, chooseSeats(trip))).toMatchObject({
       status: 409,
       error: { code: 'seat_unavailable', message: 'Seat no longer available' },
     });
-    await server.advance(1);
+    await server().advance(1);
     await ben.call(hold, chooseSeats(trip));
     expect((await ana.attempt(pay, order)).error?.code).toBe('hold_expired');
   });
@@ -158,7 +147,7 @@ describe('a hold', () => {
     for (let renewal = 0; renewal < 12; renewal++) await ana.call(hold, chooseSeats(trip));
     expect((await ana.attempt(hold, chooseSeats(trip))).status).toBe(429);
 
-    const driver = await server.createUser();
+    const driver = await server().createUser();
     const trips = await publishDaily(driver, 21);
     for (const other of trips.slice(0, 10)) await ben.call(hold, chooseSeats(other));
     expect((await ben.attempt(hold, chooseSeats(trips[10]!))).error?.code).toBe('too_many_holds');
@@ -187,7 +176,7 @@ describe('seats', () => {
   it('are guarded by the database itself', async () => {
     const { ana, trip } = await setUp();
     await bookSeat(ana, trip);
-    const insert = server.app.db.$executeRaw`
+    const insert = server().app.db.$executeRaw`
       INSERT INTO seat_claims (owner_id, seat, trip_id, passenger_id, leg)
       VALUES (gen_random_uuid(), 1, ${trip.id}::uuid, ${ana.id}::uuid, int4range(1000, 2000))`;
     await expect(insert).rejects.toThrow('seat_claims_no_overlap');

@@ -17,7 +17,7 @@ import { changeBooking, findLeaseEnd, oweStep } from './trip-change-service';
 
 /** Short of the app's 15 s, so that it gets our own reply. */
 const PATIENCE_MS = 12 * SECOND_MS;
-const RETRY_PAUSES_MS = [20, 200];
+const RETRY_PAUSES_MS = [20, 100];
 
 async function retry<Result>(app: AppContext, call: () => Promise<Result>): Promise<Result> {
   for (const pauseMs of RETRY_PAUSES_MS) {
