@@ -76,7 +76,10 @@ test('requests and acceptances reach the other side with no refresh, and a drive
   openAs,
 }) => {
   const { driver, passenger, trip, bookingId } = await createPair(sandbox);
-  const [driverPage, tripsPage] = [await openAs(driver, `/app/trip/${trip.id}/drive`), await openAs(passenger, '/app/trips')];
+  const [driverPage, tripsPage] = [
+    await openAs(driver, `/app/trip/${trip.id}/drive`),
+    await openAs(passenger, '/app/trips'),
+  ];
   await expect(driverPage.getByText('Demo Passenger').first()).toBeVisible();
   await expect(tripsPage.getByText(/Montréal/).first()).toBeVisible();
 
@@ -111,7 +114,9 @@ test('scrolling back pages through a long history', async ({ sandbox, openAs }) 
 test('a message is copied and reported, and its author blocked and unblocked', async ({ sandbox, openAs }) => {
   const { driver, passenger, threadId } = await createPair(sandbox);
   const author = await openAs(driver, `/app/thread/${threadId}`);
-  const page = await openAs(passenger, `/app/thread/${threadId}`, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await openAs(passenger, `/app/thread/${threadId}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await write(author, 'Something rude');
   await button(page, /^Something rude/).click();
   await button(page, 'Copy').click();
@@ -125,9 +130,10 @@ test('a message is copied and reported, and its author blocked and unblocked', a
   await expect(page.getByText('Support will look into it')).toBeVisible();
 
   await button(page, 'Report or block').click();
-  await button(page, /^Block Demo Driver/).click();
+  await button(page, /^Block No more/).click();
   await button(page, 'Block').click();
-  for (const side of [page, author]) await expect(side.getByText('You can no longer write to this person.')).toBeVisible();
+  for (const side of [page, author])
+    await expect(side.getByText('You can no longer write to this person.')).toBeVisible();
   await page.goto('/app/blocked');
   await button(page, 'Unblock Demo Driver').click();
   await expect(author.getByText(/read-only because its booking has ended/)).toBeVisible();

@@ -72,14 +72,14 @@ function Choices({ person, message, onClose }: Omit<ReportSheetProps, 'open'>): 
         <MenuRow
           icon={Flag}
           tone="amber"
-          label={t('chat.report.person', { name: person.name })}
+          label={t('chat.report.action')}
           hint={t('chat.report.hint')}
           onPress={() => setReporting(true)}
         />
         <MenuRow
           icon={Ban}
           tone="red"
-          label={t(isBlocked ? 'chat.block.unblockPerson' : 'chat.block.person', { name: person.name })}
+          label={t(isBlocked ? 'chat.block.unblock' : 'chat.block.action')}
           hint={isBlocked ? undefined : t('chat.block.hint')}
           onPress={toggleBlock}
         />

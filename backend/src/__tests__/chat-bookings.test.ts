@@ -31,7 +31,9 @@ const DAY_MIN = 24 * 60;
 
 async function trySend(user, threadId) {
   const socket = await connectAs(user);
-  return (await socket.attempt(sendMessageEvent, { threadId, clientId: randomUUID(), body: 'Hi' })).error?.code ?? 'sent';
+  return (
+    (await socket.attempt(sendMessageEvent, { threadId, clientId: randomUUID(), body: 'Hi' })).error?.code ?? 'sent'
+  );
 }
 
 async function readLetters(user, afterMinutes = 0) {
@@ -111,7 +113,9 @@ describe('SMS and e-mail', () => {
     expect(letters.join()).toMatch(/Demo Passenger \(Montréal → Québec.*requested[^]*Demo Friend.*requested/);
     expect(await readLetters(passenger)).toEqual([]);
     await driver.call(acceptBookingContract, { id: bookingId });
-    expect(await readLetters(passenger)).toEqual([expect.stringMatching(`Réservation acceptée.\n.*/app/thread/${threadId}`)]);
+    expect(await readLetters(passenger)).toEqual([
+      expect.stringMatching(`Réservation acceptée.\n.*/app/thread/${threadId}`),
+    ]);
     expect(await readLetters(driver)).toEqual(letters);
   });
 
@@ -137,7 +141,8 @@ describe('safety', () => {
   test('a block cancels the booking and bars messages, bookings and results both ways, until it is lifted', async () => {
     const { driver, passenger, trip, bookingId, threadId } = await createPair(server);
     const query = { from: 'montreal-qc', to: 'quebec-qc', date: trip.departAt.slice(0, 10), seats: 1, limit: 100 };
-    const isFound = async () => (await passenger.call(searchContract, query)).matches.some((match) => match.trip.id === trip.id);
+    const isFound = async () =>
+      (await passenger.call(searchContract, query)).matches.some((match) => match.trip.id === trip.id);
     await driver.call(acceptBookingContract, { id: bookingId });
     await driver.call(blockUserContract, { id: passenger.id });
 

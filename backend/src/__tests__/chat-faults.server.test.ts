@@ -23,8 +23,8 @@ const rolls = fc.sample(fc.noBias(fc.nat(9999)), { seed: SEED, numRuns: 10 * MES
 const roll = (sides: number) => rolls.pop()! % sides;
 const pick = (items) => items[roll(items.length)];
 
-async function until(isDone: () => boolean, limitMs = 60_000) {
-  for (const endMs = Date.now() + limitMs; !isDone(); await sleep(10))
+async function until(isDone: () => boolean | Promise<boolean>, limitMs = 60_000) {
+  for (const endMs = Date.now() + limitMs; !(await isDone()); await sleep(10))
     if (Date.now() > endMs) throw new Error(`Timed out, with seed ${SEED}: ${isDone}`);
 }
 
@@ -34,7 +34,11 @@ async function createNetwork(servers) {
   const network = { isDeaf: false, lostAcks: 0, url: '', cut: () => pipes.forEach((pipe) => pipe.destroy()) };
   let turn = 0;
   const proxy = createServer({ noDelay: true }, (device) => {
-    const server = connect({ port: Number(servers[turn++ % servers.length].env.PORT), host: '127.0.0.1', noDelay: true });
+    const server = connect({
+      port: Number(servers[turn++ % servers.length].env.PORT),
+      host: '127.0.0.1',
+      noDelay: true,
+    });
     pipes.add(device.on('close', () => pipes.delete(device)));
     device.pipe(server);
     server.on('data', (chunk) => {
@@ -44,7 +48,8 @@ async function createNetwork(servers) {
       server.pause();
       setTimeout(() => device.destroy(), 50);
     });
-    for (const end of [device, server]) end.on('error', () => undefined).on('close', () => [device, server].forEach((both) => both.destroy()));
+    for (const end of [device, server])
+      end.on('error', () => undefined).on('close', () => [device, server].forEach((both) => both.destroy()));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(network, { url: `http://127.0.0.1:${proxy.address().port}`, close: () => proxy.close() });
@@ -69,7 +74,14 @@ async function createDevice(name: string, user, threadIds: string[], servers) {
       const getAuth = () => ({ token: user.sessionToken, language: 'en' });
       const link = createSocketLink({ url: network.url, getAuth, refreshSession: async () => undefined });
       const call = (contract, input) => user.at(network.url).call(contract, input);
-      device.chat = await startChatClient({ userId: user.id, link, call, keyValues, createId: randomUUID, pollMs: 5000 });
+      device.chat = await startChatClient({
+        userId: user.id,
+        link,
+        call,
+        keyValues,
+        createId: randomUUID,
+        pollMs: 5000,
+      });
       device.quit = () => [device.chat.stop(), link.close()];
       link.open();
     },
@@ -106,7 +118,9 @@ test('5,000 messages survive dropped connections, lost acknowledgements, app res
   }
   const people = [{ user: driver, threadIds: riders.flatMap(({ threadIds }) => threadIds) }, ...riders];
   const devices = await Promise.all(
-    [...people, ...people].map(({ user, threadIds }, index) => createDevice(`device ${index}`, user, threadIds, servers)),
+    [...people, ...people].map(({ user, threadIds }, index) =>
+      createDevice(`device ${index}`, user, threadIds, servers),
+    ),
   );
   cleanUps.push(() => devices.forEach((device) => [device.quit(), device.network.cut(), device.network.close()]));
   const countWaiting = () => devices.reduce((count, device) => count + device.state().outbox.length, 0);
@@ -127,7 +141,8 @@ test('5,000 messages survive dropped connections, lost acknowledgements, app res
     } else if (fault < 40) {
       victim.quit();
       await victim.launch();
-    } else if (fault < 140 && number < MESSAGES - 200) victim.chat.markRead(victim.threadIds[fault % victim.threadIds.length]);
+    } else if (fault < 140 && number < MESSAGES - 200)
+      victim.chat.markRead(victim.threadIds[fault % victim.threadIds.length]);
     if (number % KILL_EVERY === 0) {
       await restarting;
       const server = servers[(number / KILL_EVERY) % 2];
@@ -155,10 +170,17 @@ test('5,000 messages survive dropped connections, lost acknowledgements, app res
       while (held()[0].seq > 1) await device.chat.loadEarlier(id).catch(() => sleep(10));
       expect(held().map((message) => message.id)).toEqual(history.map((message) => message.id));
 
-      const { unread, readSeq } = await device.user.call(getThreadContract, { id });
-      expect(unread).toBe(history.filter(({ seq, senderId }) => seq > readSeq && senderId !== device.user.id).length);
-      expect([readSeq, unread]).not.toContain(0);
-      await until(() => countUnread(device.state().threads[id], held(), device.user.id) === unread);
+      // A read mark that was lost is sent again, so the server and the user's two devices settle on the furthest.
+      const twins = devices.filter(({ user }) => user === device.user);
+      const fetchThread = () => device.user.call(getThreadContract, { id });
+      await until(async () => {
+        const { readSeq } = await fetchThread();
+        return twins.every((twin) => twin.state().threads[id].readSeq === readSeq);
+      });
+      const { unread, readSeq } = await fetchThread();
+      const expected = history.filter(({ seq, senderId }) => seq > readSeq && senderId !== device.user.id).length;
+      expect([readSeq, expected]).not.toContain(0);
+      expect([unread, countUnread(device.state().threads[id], held(), device.user.id)]).toEqual([expected, expected]);
     }
   }
 }, 300_000);

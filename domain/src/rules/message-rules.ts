@@ -1,5 +1,5 @@
 // What a chat message may hold.
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 
 export const MAX_MESSAGE_CHARACTERS = 1000;
 
@@ -13,6 +13,12 @@ const OUTSIDE_PAYMENT =
 /** As a person counts them: an emoji or an accented letter is one. Hermes has no `Intl.Segmenter`. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
+}
+
+/** On one line, and never cut through an emoji. */
+export function shorten(text: string, maxCharacters: number): string {
+  const characters = collectGraphemes(text.replace(/\s+/g, ' '));
+  return characters.slice(0, maxCharacters).join('') + (characters.length > maxCharacters ? '…' : '');
 }
 
 export function isBlank(text: string): boolean {

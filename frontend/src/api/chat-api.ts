@@ -10,7 +10,13 @@ import { call } from './client';
 import { queryClient } from './queries';
 import { link } from './realtime';
 
-onSignOut(() => void eraseChats(AsyncStorage));
+let stopRunningChat: (() => void) | undefined;
+
+onSignOut(() => {
+  // First, so that nothing is saved after the erasing.
+  stopRunningChat?.();
+  void eraseChats(AsyncStorage);
+});
 
 /** A booking line can change trips, seats, promos and earnings, so whatever is on screen is read again. */
 const refreshScreens = (): void => void queryClient.invalidateQueries();
@@ -38,12 +44,10 @@ export async function connectChat(userId: string): Promise<ChatClient> {
     link.on('connect', () => wasCutOff && refreshScreens()),
   ];
   reconnect();
-  return {
-    ...chat,
-    stop() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      chat.stop();
-      link.close();
-    },
+  stopRunningChat = () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    chat.stop();
+    link.close();
   };
+  return { ...chat, stop: stopRunningChat };
 }

@@ -9,7 +9,7 @@ import {
 } from '@carpool/domain/contracts/chat-contract';
 import { readMessagesEvent, type ReadMark } from '@carpool/domain/contracts/event-contract';
 import { oneAtATime, type ChatContext } from './chat-context';
-import { applyReadMark, findGap, mergeMessages, mergeThread } from './chat-state';
+import { applyReadMark, countUnread, findGap, mergeMessages, mergeThread } from './chat-state';
 
 const PAGE_SIZE = 50;
 
@@ -118,11 +118,10 @@ export function createChatSync({ userId, link, call, store }: ChatContext): Chat
       inBackground(isStale ? refreshThread(threadId) : catchUp(threadId));
     },
     markRead(threadId) {
-      const held = heldIn(threadId);
-      const readSeq = store.getState().threads[threadId]?.readSeq ?? Infinity;
+      const [thread, held] = [store.getState().threads[threadId], heldIn(threadId)];
+      const seq = held.at(-1)?.seq;
       // Never past a gap: its messages have not been on screen.
-      const seq = findGap(held) ? 0 : (held.at(-1)?.seq ?? 0);
-      if (!held.some((message) => message.seq > readSeq && message.seq <= seq && message.senderId !== userId)) return;
+      if (!thread || !seq || findGap(held) || countUnread(thread, held, userId) === 0) return;
       receiveReadMark({ threadId, seq, userId });
       sendReadMark(threadId, seq);
     },

@@ -1,6 +1,7 @@
 // The app's one connection to the server. It keeps itself signed in and reconnects for as long as it is open.
 import type { Acknowledgement } from '@carpool/domain/contracts/contract';
 import { renewSessionEvent, type EventContract, type ServerEvents } from '@carpool/domain/contracts/event-contract';
+import type { ErrorBody } from '@carpool/domain/refusals/refusal';
 import { SECOND_MS } from '@carpool/domain/utils/duration';
 import { io } from 'socket.io-client';
 import type * as z from 'zod';
@@ -59,13 +60,11 @@ export function createSocketLink({ url, getAuth, refreshSession }: SocketSetting
     }
   }
 
-  /** Socket.IO retries by itself, except after the server has turned it away. */
-  async function returnWithFreshToken(): Promise<void> {
-    if (socket.active || !wanted) return;
+  async function answerRefusal({ data }: Error & { data?: { error: ErrorBody } }): Promise<void> {
     const pauseMs = Math.max(0, lastRefusalMs + REFUSED_PAUSE_MS - Date.now());
     await new Promise((resolve) => setTimeout(resolve, pauseMs));
     lastRefusalMs = Date.now();
-    if (wanted) await refreshSession(auth.token).catch(() => undefined);
+    if (wanted && data?.error.code === 'unauthorised') await refreshSession(auth.token).catch(() => undefined);
     if (wanted) socket.connect();
   }
 
@@ -75,9 +74,10 @@ export function createSocketLink({ url, getAuth, refreshSession }: SocketSetting
     await request(renewSessionEvent, auth);
   }
 
-  socket.on('connect_error', () => void returnWithFreshToken());
-  socket.on('disconnect', () => void returnWithFreshToken());
-  // Should this fail, the server closes the socket and the line above takes over.
+  // While it is `active`, Socket.IO retries by itself. It gives up once the server has turned it away.
+  socket.on('connect_error', (error) => socket.active || void answerRefusal(error));
+  socket.on('disconnect', () => wanted && !socket.active && socket.connect());
+  // Should this fail, the server closes the socket and the lines above take over.
   socket.on('session:expiring', () => void renew().catch(() => undefined));
 
   return {

@@ -1,5 +1,6 @@
 // Keeps chat connected while someone is signed in, and turns what they aren't looking at into pushes.
 import type { Message, Thread } from '@carpool/domain/contracts/chat-contract';
+import { shorten } from '@carpool/domain/rules/message-rules';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { connectChat } from '../api/chat-api';
@@ -10,6 +11,8 @@ import { currentI18n } from '../i18n/i18n';
 import { localPush, type PushTarget } from '../ports/push-port';
 import { navigationRef } from '../router/navigation';
 
+const MAX_PUSH_CHARACTERS = 100;
+
 function findTarget({ threadId, line }: Message, { ride }: Thread): PushTarget {
   if (!line?.bookingId || !line.tripId) return { page: 'Thread', id: threadId };
   return ride?.role === 'driver' ? { page: 'DriverTrip', id: line.tripId } : { page: 'Booking', id: line.bookingId };
@@ -18,7 +21,8 @@ function findTarget({ threadId, line }: Message, { ride }: Thread): PushTarget {
 function isShowing(...targets: PushTarget[]): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const shownId = (route?.params as { id?: string } | undefined)?.id;
-  return AppState.currentState === 'active' && targets.some(({ page, id }) => route?.name === page && shownId === id);
+  const isOnTarget = targets.some(({ page, id }) => route?.name === page && shownId === id);
+  return AppState.currentState === 'active' && (isOnTarget || route?.name === 'Inbox');
 }
 
 async function push(chat: ChatClient, message: Message): Promise<void> {
@@ -30,7 +34,9 @@ async function push(chat: ChatClient, message: Message): Promise<void> {
   if (!thread?.memberIds.includes(chat.userId)) return;
   const target = findTarget(message, thread);
   if (isShowing(target, { page: 'Thread', id: threadId })) return;
-  localPush.fire({ title: nameThread(thread, currentI18n()), body: describeMessage(message, currentI18n()), target });
+  const i18n = currentI18n();
+  const body = shorten(describeMessage(message, i18n), MAX_PUSH_CHARACTERS);
+  localPush.fire({ title: nameThread(thread, i18n), body, target });
 }
 
 /** Null for the moment that it takes to read the device's storage. */

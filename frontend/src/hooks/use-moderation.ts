@@ -23,7 +23,7 @@ export function useBlock(): Action<Named> {
     const agreed = await confirm({
       title: t('chat.block.question', { name }),
       message: t('chat.block.consequence'),
-      confirmLabel: t('chat.block.confirm'),
+      confirmLabel: t('chat.block.action'),
       destructive: true,
     });
     if (!agreed) return;

@@ -50,6 +50,7 @@ export const chat = {
     done: { one: 'Sent to %{count} passenger', other: 'Sent to %{count} passengers' },
   },
   report: {
+    action: 'Report',
     person: 'Report %{name}',
     message: 'Report this message',
     hint: 'Support reviews it. They are not told who reported them.',
@@ -68,12 +69,11 @@ export const chat = {
   },
   block: {
     title: 'Blocked people',
-    person: 'Block %{name}',
+    action: 'Block',
     hint: 'No more messages, bookings or search results between you.',
     question: 'Block %{name}?',
     consequence:
       'Any requested or confirmed booking between you is cancelled, as a cancellation by you: the usual refund terms apply, and a driver who drops a confirmed passenger gets a strike.',
-    confirm: 'Block',
     done: '%{name} is blocked',
     unblock: 'Unblock',
     unblockPerson: 'Unblock %{name}',

@@ -63,6 +63,7 @@ export const chat: typeof english = {
     done: { one: 'Envoyé à %{count} passager', other: 'Envoyé à %{count} passagers' },
   },
   report: {
+    action: 'Signaler',
     person: 'Signaler %{name}',
     message: 'Signaler ce message',
     hint: 'Le soutien l’examine. Cette personne ne saura pas qui l’a signalée.',
@@ -81,12 +82,11 @@ export const chat: typeof english = {
   },
   block: {
     title: 'Personnes bloquées',
-    person: 'Bloquer %{name}',
+    action: 'Bloquer',
     hint: 'Plus de messages, de réservations ni de résultats de recherche entre vous.',
     question: 'Bloquer %{name}?',
     consequence:
       'Toute réservation demandée ou confirmée entre vous est annulée, comme si vous l’annuliez : les conditions de remboursement habituelles s’appliquent, et un conducteur qui retire un passager confirmé reçoit un avertissement.',
-    confirm: 'Bloquer',
     done: 'Vous avez bloqué %{name}',
     unblock: 'Débloquer',
     unblockPerson: 'Débloquer %{name}',

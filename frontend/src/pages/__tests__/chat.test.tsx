@@ -21,7 +21,8 @@ beforeEach(async () => {
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 const requestsOf = (name: string) => peer.requests.filter(({ event }) => event === name).map(({ input }) => input);
-const driverSays = (body: string) => act(() => void peer.post({ threadId: pair.threadId, senderId: pair.driver.id, body }));
+const driverSays = (body: string) =>
+  act(() => void peer.post({ threadId: pair.threadId, senderId: pair.driver.id, body }));
 
 async function openThread() {
   await openPage('Thread', { id: pair.threadId });
