@@ -74,6 +74,8 @@ interface RadioCardProps {
   hint?: string;
   icon?: LucideIcon;
   tone?: Tone;
+  /** Stands first, where there is no icon. */
+  leading?: ReactNode;
   /** Stands before the mark: a price, a badge. */
   trailing?: ReactNode;
   selected: boolean;
@@ -86,6 +88,7 @@ export function RadioCard({
   hint,
   icon,
   tone,
+  leading,
   trailing,
   selected,
   disabled,
@@ -103,7 +106,7 @@ export function RadioCard({
       )}
       onPress={onPress}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <RowLabel label={label} hint={hint} />
       {trailing}
       <Mark checked={selected} className="rounded-full" />

@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cx } from '@/src/utils/class-names';
 import { Icon } from './icon';
+import { Text } from './text';
 
 const PINS = {
   origin: 'h-5 w-5 border-white bg-brand',
   stop: 'h-3.5 w-3.5 border-primary bg-card',
   destination: 'h-5 w-5 border-white bg-destination',
-  option: 'h-5 w-5 border-blue bg-card',
+  option: 'h-7 w-7 items-center justify-center border-2 border-primary bg-card',
 };
 
 export interface MapMarker extends LatLng {
@@ -19,12 +20,16 @@ export interface MapMarker extends LatLng {
   /** Only an `option` can be chosen. */
   kind: keyof typeof PINS;
   selected?: boolean;
+  /** Ties an `option` to its row in a list. */
+  letter?: string;
 }
 
 export interface RouteMapProps {
   /** What a screen reader says of the map. */
   label: string;
   polyline: string;
+  /** A route that was not chosen, drawn in grey. */
+  otherPolyline?: string;
   markers: readonly MapMarker[];
   onChoose?: (markerId: string) => void;
   car?: LatLng | null;
@@ -40,9 +45,18 @@ export const MAP_CLASSES = 'h-56 overflow-hidden rounded-[20px] bg-land';
 
 export function Pin({ marker }: { marker: MapMarker }): ReactElement {
   return (
-    <View
-      className={cx('rounded-full border-[3px]', PINS[marker.kind], marker.selected && 'h-7 w-7 border-white bg-brand')}
-    />
+    <View className={cx('rounded-full border-[3px]', PINS[marker.kind], marker.selected && 'border-card bg-primary')}>
+      {marker.letter !== undefined && (
+        <Text
+          variant="caption"
+          tone={marker.selected ? 'on-primary' : 'green'}
+          allowFontScaling={false}
+          className="font-bold"
+        >
+          {marker.letter}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -31,7 +31,7 @@ export function PlaceRow({ kind, placeId, onPress, children }: PlaceRowProps): R
         {...TILES[kind]}
         label={t(`search.place.labels.${kind}`)}
         value={place?.label}
-        placeholder={placeId ? t('common.loading') : t(`search.place.questions.${kind}`)}
+        placeholder={t(placeId ? 'common.loading' : 'search.place.choose')}
         className="flex-1"
         onPress={onPress}
       />

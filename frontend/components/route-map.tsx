@@ -20,6 +20,7 @@ const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, lon
 export function RouteMap({
   label,
   polyline,
+  otherPolyline,
   markers,
   onChoose,
   car,
@@ -57,6 +58,13 @@ export function RouteMap({
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
       >
+        {otherPolyline !== undefined && (
+          <Polyline
+            coordinates={decodeRoute(otherPolyline).map(toCoordinate)}
+            strokeColor={colours.edge}
+            strokeWidth={3}
+          />
+        )}
         <Polyline coordinates={route} strokeColor={colours.primary} strokeWidth={4} />
         {markers.map((marker) => (
           <Marker

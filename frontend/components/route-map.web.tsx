@@ -21,12 +21,15 @@ import { Tappable } from './tappable';
 const SPOT_PX = 44;
 const SPOT_CLASSES = 'absolute h-11 w-11 items-center justify-center';
 
-const Drawing = memo(function Drawing({ frame, polyline }: { frame: MapFrame; polyline: string }): ReactElement {
+type DrawingProps = Pick<RouteMapProps, 'polyline' | 'otherPolyline'> & { frame: MapFrame };
+
+const Drawing = memo(function Drawing({ frame, polyline, otherPolyline }: DrawingProps): ReactElement {
   const colours = useColours();
   const baseMap = useBaseMap(frame);
   const route = tracePath(frame, [polyline]);
   const layers: MapLayer[] = [
     ...(baseMap ? traceBaseMap(frame, baseMap) : []),
+    { path: tracePath(frame, otherPolyline ? [otherPolyline] : []), stroke: 'edge', strokeWidth: 3 },
     { path: route, stroke: 'card', strokeWidth: 7 },
     { path: route, stroke: 'primary', strokeWidth: 4 },
   ];
@@ -71,6 +74,7 @@ const Drawing = memo(function Drawing({ frame, polyline }: { frame: MapFrame; po
 
 function FramedMap({
   polyline,
+  otherPolyline,
   markers,
   onChoose,
   car,
@@ -88,7 +92,7 @@ function FramedMap({
   };
   return (
     <>
-      <Drawing frame={frame} polyline={polyline} />
+      <Drawing frame={frame} polyline={polyline} otherPolyline={otherPolyline} />
       {markers.map((marker) =>
         marker.kind === 'option' && onChoose ? (
           <Tappable

@@ -6,6 +6,7 @@ import { TRANSIENT } from '../api/queries';
 import { daysQuery, matchesQuery } from '../api/search-api';
 import type { Journey } from '../store/recent-store';
 import { NO_FILTERS, toCriteria, type Filters } from '../utils/search-filters';
+import { useRefetchOnReturn } from './use-refetch-on-return';
 
 export interface Results {
   matches: UseInfiniteQueryResult<{ rides: Match[]; total: number }>;
@@ -27,6 +28,7 @@ export function useResults({ time, ...journey }: Journey): Results {
     select: ({ pages }) => ({ rides: pages.flatMap((page) => page.matches), total: pages[0]?.total ?? 0 }),
   });
   const days = useQuery({ ...daysQuery(criteria), ...TRANSIENT, placeholderData: keepPreviousData });
+  useRefetchOnReturn(days.refetch);
   return {
     matches,
     days: days.data?.days ?? [],

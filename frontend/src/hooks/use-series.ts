@@ -8,9 +8,12 @@ import { useI18n } from '../i18n/i18n';
 import { useAppNavigation } from '../router/navigation';
 import { useAction, type Action } from './use-action';
 import type { SaveDraft } from './use-publishing';
+import { useRefetchOnReturn } from './use-refetch-on-return';
 
 export function useSeriesList(): UseQueryResult<{ series: Series[] }> {
-  return useQuery(seriesQuery);
+  const query = useQuery(seriesQuery);
+  useRefetchOnReturn(query.refetch);
+  return query;
 }
 
 export function useSeriesActions(id: string): { save: SaveDraft; end: Action<void, void> } {

@@ -9,10 +9,10 @@ import { useWatch } from 'react-hook-form';
 import { directionsQuery } from '../api/place-api';
 import { TRANSIENT } from '../api/queries';
 import { costSettingsQuery } from '../api/trip-api';
-import { vehiclesQuery } from '../api/vehicle-api';
 import { useI18n } from '../i18n/i18n';
 import { toRouteIds, tripFormSchema, type TripFormValues } from '../utils/trip-form';
 import { useSchemaForm } from './use-schema-form';
+import { useVehicles } from './use-vehicles';
 
 export type Draft = TripDraft & { repeat: Repeat | null };
 export type FormField = keyof TripFormValues;
@@ -58,7 +58,7 @@ export function useTripForm(initial: TripFormValues, save: (draft: Draft) => Pro
     enabled: hasEnds,
     select: (best) => [best, ...best.alternatives],
   });
-  const vehicles = useQuery(vehiclesQuery);
+  const vehicles = useVehicles();
   const route = routes.data?.find(({ via }) => via === values.via) ?? routes.data?.[0];
   const vehicle = vehicles.data?.vehicles.find(({ id }) => id === values.vehicleId) ?? vehicles.data?.vehicles[0];
   const draft = toDraft(values, route, vehicle);

@@ -3,7 +3,7 @@ import type { Place } from '@carpool/domain/contracts/place-contract';
 import type { Ride } from '@carpool/domain/contracts/search-contract';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
 import { dateOf } from '../utils/calendar';
-import { nameShortly } from '../utils/place-names';
+
 import type { I18n } from './i18n';
 
 /** Closer than this, a meeting point is where the passenger asked for. */
@@ -19,7 +19,7 @@ export function describeDistance(km: number, asked: Place | undefined, { t, form
   if (asked.kind === 'position') return t('search.ride.fromYou', { distance });
   return t(asked.kind === 'city' ? 'search.ride.fromCentre' : 'search.ride.fromPlace', {
     distance,
-    place: nameShortly(asked),
+    place: asked.label,
   });
 }
 

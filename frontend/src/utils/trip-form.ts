@@ -65,10 +65,10 @@ export function startAgain(trip: Trip, today: string): TripFormValues {
   return { ...values, date: shiftDate(values.date, (weeksPassed + 1) * WEEK_DAYS) };
 }
 
-/** The way back, the day after arriving or else tomorrow. */
+/** The way back, the day after arriving or else tomorrow. Some tolls are charged one way only. */
 export function startReturn(trip: Trip, today: string): TripFormValues {
   const date = shiftDate(laterOf(dateOf(trip.arriveAt), today), 1);
-  return { ...startFromTrip(trip), ...toRouteIds(toIds(listReturnPlaces(trip))), date };
+  return { ...startFromTrip(trip), ...toRouteIds(toIds(listReturnPlaces(trip))), date, tollCents: null };
 }
 
 export function startFromSeries(series: Series, today: string): TripFormValues {

@@ -22,6 +22,7 @@ export const search = {
     labels: { from: 'From', stop: 'Stop', to: 'To' },
     questions: { from: 'Leaving from?', stop: 'Stopping where?', to: 'Going to?' },
     kinds: { neighbourhood: 'Neighbourhood', meeting: 'Meeting point', position: 'Your position' },
+    choose: 'Choose a place',
     input: 'City or meeting point',
     usePosition: 'Use my current position',
     denied:
@@ -74,7 +75,7 @@ export const search = {
   ride: {
     priceParts: { one: '%{price} + %{fee} fee', other: '%{count} × %{price} + %{fee} fee' },
     fromYou: '%{distance} from you',
-    fromCentre: '%{distance} from central %{place}',
+    fromCentre: '%{distance} from the centre',
     fromPlace: '%{distance} from %{place}',
     localTime: 'Local time',
     onTime: 'At your time',
@@ -89,6 +90,7 @@ export const search = {
     map: 'Map of the route',
     via: 'Via %{road}',
     pickup: 'Your pickup',
+    pickupInTown: 'Your pickup, at a spot agreed in chat',
     dropoff: 'Your drop-off',
     meetingPoint: 'Choose where to meet',
     meetingMap: 'Map of the meeting points',

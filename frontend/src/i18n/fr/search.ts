@@ -23,6 +23,7 @@ export const search: typeof english = {
     labels: { from: 'Départ', stop: 'Arrêt', to: 'Arrivée' },
     questions: { from: 'D’où partez-vous?', stop: 'Où arrêtez-vous?', to: 'Où allez-vous?' },
     kinds: { neighbourhood: 'Quartier', meeting: 'Point de rencontre', position: 'Votre position' },
+    choose: 'Choisir un lieu',
     input: 'Ville ou point de rencontre',
     usePosition: 'Utiliser ma position actuelle',
     denied:
@@ -75,8 +76,8 @@ export const search: typeof english = {
   ride: {
     priceParts: { one: '%{price} + %{fee} de frais', other: '%{count} × %{price} + %{fee} de frais' },
     fromYou: 'À %{distance} de vous',
-    fromCentre: 'À %{distance} du centre-ville (%{place})',
-    fromPlace: 'À %{distance} du lieu cherché (%{place})',
+    fromCentre: 'À %{distance} du centre',
+    fromPlace: 'À %{distance} du lieu cherché',
     localTime: 'Heure locale',
     onTime: 'À votre heure',
     after: '%{duration} après votre heure',
@@ -90,6 +91,7 @@ export const search: typeof english = {
     map: 'Carte de l’itinéraire',
     via: 'Via %{road}',
     pickup: 'Vous montez ici',
+    pickupInTown: 'Vous montez ici, à l’endroit convenu par message',
     dropoff: 'Vous descendez ici',
     meetingPoint: 'Choisissez le point de rencontre',
     meetingMap: 'Carte des points de rencontre',

@@ -1,4 +1,5 @@
 // The rides found for a search.
+import { dateField, timeField } from '@carpool/domain/contracts/fields';
 import { SORTS } from '@carpool/domain/contracts/search-contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { Tabs } from '@/components/tabs';
 import { useDayName } from '@/src/hooks/use-day-name';
 import { useRouteTitle } from '@/src/hooks/use-places';
 import { useResults } from '@/src/hooks/use-results';
+import { useToday } from '@/src/hooks/use-terms';
 import { useI18n } from '@/src/i18n/i18n';
 import { joinDetails } from '@/src/i18n/ride-text';
 import { useAppNavigation } from '@/src/router/navigation';
@@ -23,7 +25,11 @@ import { ResultCard } from './components/result-card';
 export function ResultsPage({ route: { params } }: PageProps<'Results'>): ReactElement {
   const { t, format } = useI18n();
   const navigation = useAppNavigation();
-  const { from, to, date, time } = params;
+  const { from, to } = params;
+  // A link can hold anything, and only a real date can be written out.
+  const today = useToday();
+  const date = dateField.safeParse(params.date).data ?? today;
+  const time = timeField.safeParse(params.time).data;
   const journey = { from, to, date, time, seats: Number(params.seats ?? 1) };
   const results = useResults(journey);
   const details = [useDayName()(date), time && format.time(time), t('common.seats', { count: journey.seats })];

@@ -64,7 +64,7 @@ export function CostCard({ form, route, settings }: CostCardProps): ReactElement
       <View className="gap-2">
         <MoneyRow label={t('publish.cost.fuel')} cents={share.fuelCents} />
         {tollCents > 0 && <MoneyRow label={t('publish.cost.tolls')} cents={tollCents} />}
-        <MoneyRow label={t('publish.cost.fullCar')} cents={share.fullCarCents} variant="saving" />
+        <MoneyRow label={t('publish.cost.fullCar')} cents={share.fullCarCents} />
         <Divider className="my-1" />
         <MoneyRow label={t('publish.cost.driverPays')} cents={share.driverPaysCents} variant="total" />
       </View>

@@ -60,7 +60,7 @@ function Vehicles({ form }: { form: TripForm }): ReactElement {
 
 function NoProfitWarning({ form: { draft, costSettings, change }, route }: OfferProps): ReactElement | null {
   const { t, format } = useI18n();
-  const trip = { distanceKm: route.distanceKm, seats: draft.seatsTotal, seatPriceCents: draft.seatPriceCents || 0 };
+  const trip = { distanceKm: route.distanceKm, seats: draft.seatsTotal, seatPriceCents: draft.seatPriceCents };
   const warning = costSettings && checkNoProfit(trip, costSettings);
   if (!warning) return null;
   const seatPriceCents = warning.highestSeatPriceCents;
@@ -110,7 +110,7 @@ export function OfferCard({ form, route }: OfferProps): ReactElement {
         title={t('publish.price.suggested', { price: format.money(route.suggestedCents) })}
         message={t('publish.price.basis', { ...range, distance: format.distance(route.distanceKm) })}
       />
-      <NoProfitWarning form={form} route={route} />
+      {isPriced && <NoProfitWarning form={form} route={route} />}
     </Card>
   );
 }

@@ -106,7 +106,13 @@ function Roads({ form, routes, route }: { form: TripForm; routes: RouteChoice[];
   });
   return (
     <>
-      <RouteMap label={t('search.trip.map')} polyline={route.polyline} markers={markers} className="h-44 rounded-2xl" />
+      <RouteMap
+        label={t('search.trip.map')}
+        polyline={route.polyline}
+        otherPolyline={routes.find((choice) => choice !== route)?.polyline}
+        markers={markers}
+        className="h-44 rounded-2xl"
+      />
       {routes.length === 1 ? (
         <View className="flex-row">
           <RowLabel {...describe(route)} />

@@ -1,7 +1,4 @@
 // Every filter of a search. Each applies at once, so that the button can count the rides that are left.
-import Moon from 'lucide-react-native/icons/moon';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -16,7 +13,6 @@ import type { Results } from '@/src/hooks/use-results';
 import { useI18n } from '@/src/i18n/i18n';
 import { ANY_TIME, DAY_PARTS, findDayPart, NO_FILTERS } from '@/src/utils/search-filters';
 
-const DAY_PART_ICONS = { morning: Sunrise, afternoon: Sun, evening: Moon };
 const PICKUP_LIMITS_KM = [2, 5, 10, 20];
 
 export function DayPartChips({ results: { filters, filter } }: { results: Results }): ReactElement[] {
@@ -25,7 +21,7 @@ export function DayPartChips({ results: { filters, filter } }: { results: Result
   return DAY_PARTS.map((part) => (
     <Chip
       key={part.name}
-      icon={DAY_PART_ICONS[part.name]}
+      className="grow"
       label={t(`search.filters.${part.name}`)}
       selected={part === chosen}
       onPress={() => filter(part === chosen ? ANY_TIME : part.window)}

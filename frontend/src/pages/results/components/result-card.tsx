@@ -2,13 +2,12 @@
 import type { Match } from '@carpool/domain/contracts/search-contract';
 import { priceSeats } from '@carpool/domain/rules/price-rules';
 import Armchair from 'lucide-react-native/icons/armchair';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
-import { Card, Divider } from '@/components/card';
+import { Card } from '@/components/card';
 import { ChipRow } from '@/components/chip';
 import { Icon } from '@/components/icon';
 import { PREFERENCE_ICONS } from '@/components/preferences';
@@ -63,33 +62,51 @@ function DriverAndPrice({ match, seats }: { match: Match; seats: number }): Reac
 function Facts({ match }: { match: Match }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const { prefs } = match.trip;
   const wanted = useMe().prefs;
-  const isSuited = wanted.length > 0 && wanted.every((pref) => prefs.includes(pref));
   return (
     <ChipRow>
       <Badge tone="blue" icon={Clock} label={describeDuration(match, i18n)} />
       <Badge tone="purple" icon={Armchair} label={t('search.ride.freeSeats', { count: match.freeSeats.length })} />
-      {prefs.map((pref) => (
-        <View key={pref} role="img" aria-label={t(`common.prefs.${pref}`)}>
-          <Icon icon={PREFERENCE_ICONS[pref]} tone={wanted.includes(pref) ? 'green' : 'muted'} size={16} />
-        </View>
-      ))}
-      {match.timeDiffMin !== null && <Badge tone="amber" label={describeTimeDiff(match.timeDiffMin, i18n)} />}
-      {isSuited && <Badge tone="green" icon={Check} label={t('search.ride.suited')} />}
+      <View className="ml-auto flex-row gap-1.5">
+        {match.trip.prefs.map((pref) => (
+          <View key={pref} role="img" aria-label={t(`common.prefs.${pref}`)}>
+            <Icon icon={PREFERENCE_ICONS[pref]} tone={wanted.includes(pref) ? 'green' : 'muted'} size={16} />
+          </View>
+        ))}
+      </View>
     </ChipRow>
+  );
+}
+
+/** What ranks the ride besides its distances, which stand under its places. */
+function Reasons({ match: { trip, timeDiffMin, pickup, dropoff } }: { match: Match }): ReactElement | null {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const wanted = useMe().prefs;
+  const isPartial = pickup.place.city !== trip.originCity || dropoff.place.city !== trip.destCity;
+  const reasons = joinDetails([
+    timeDiffMin !== null && describeTimeDiff(timeDiffMin, i18n),
+    wanted.length > 0 && wanted.every((pref) => trip.prefs.includes(pref)) && t('search.ride.suited'),
+    isPartial && t('search.ride.partOf', { route: joinEnds(trip.originCity, trip.destCity) }),
+  ]);
+  if (!reasons) return null;
+  return (
+    <View className="-mx-4 -mb-4 border-t border-line px-4 py-2.5">
+      <Text variant="caption" tone="muted">
+        {reasons}
+      </Text>
+    </View>
   );
 }
 
 export function ResultCard({ match, journey }: { match: Match; journey: Journey }): ReactElement {
   const i18n = useI18n();
-  const { t, format } = i18n;
+  const { format } = i18n;
   const navigation = useAppNavigation();
   const { trip, pickup, dropoff } = match;
   const { from, to, seats } = journey;
   const pickupDetail = describeDistance(pickup.distanceKm, usePlace(from), i18n);
   const dropoffDetail = describeDistance(dropoff.distanceKm, usePlace(to), i18n);
-  const isPartial = pickup.place.city !== trip.originCity || dropoff.place.city !== trip.destCity;
   const open = (): void =>
     navigation.navigate('TripDetail', { id: trip.id, from, to, pickupId: pickup.place.placeId, seats: String(seats) });
   return (
@@ -105,13 +122,8 @@ export function ResultCard({ match, journey }: { match: Match; journey: Journey 
           },
         ]}
       />
-      <Divider />
       <Facts match={match} />
-      {isPartial && (
-        <Text variant="caption" tone="muted" className="font-normal">
-          {t('search.ride.partOf', { route: joinEnds(trip.originCity, trip.destCity) })}
-        </Text>
-      )}
+      <Reasons match={match} />
     </Card>
   );
 }

@@ -20,7 +20,7 @@ export function Itinerary({ trip, ride }: { trip: Trip; ride?: Ride }): ReactEle
   const calls = listCalls(trip, ride);
   const lastIndex = calls.findIndex(({ kind }) => kind === 'destination');
   const details = ride && {
-    origin: t('search.trip.pickup'),
+    origin: t(ride.pickup.place.kind === 'meeting' ? 'search.trip.pickup' : 'search.trip.pickupInTown'),
     stop: undefined,
     destination: joinDetails([t('search.trip.dropoff'), describeArrival(ride, i18n)]),
   };

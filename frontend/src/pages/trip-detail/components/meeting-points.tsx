@@ -2,13 +2,17 @@
 import type { Ride } from '@carpool/domain/contracts/search-contract';
 import type { Trip } from '@carpool/domain/contracts/trip-contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { RadioCard, RadioGroup } from '@/components/choice';
+import { Pin, type MapMarker } from '@/components/map-pins';
 import { RouteMap } from '@/components/route-map';
 import { usePlace } from '@/src/hooks/use-places';
 import type { RideChoice } from '@/src/hooks/use-ride-choice';
 import { useI18n } from '@/src/i18n/i18n';
 import { describeDistance, joinDetails } from '@/src/i18n/ride-text';
+
+const LETTERS = 'ABC';
 
 interface MeetingPointsProps {
   trip: Trip;
@@ -23,12 +27,18 @@ export function MeetingPoints({ trip, rides, choice, fromId }: MeetingPointsProp
   const { t, format } = i18n;
   const from = usePlace(fromId ?? trip.originPlace.placeId);
   const title = t('search.trip.meetingPoint');
-  const markers = rides.map((ride) => ({
-    ...ride.pickup.place,
-    id: ride.pickup.place.placeId,
-    kind: 'option' as const,
-    selected: ride === choice.ride,
-  }));
+  const options = rides.map((ride, index) => {
+    const { place } = ride.pickup;
+    const marker: MapMarker = {
+      ...place,
+      id: place.placeId,
+      kind: 'option',
+      selected: ride === choice.ride,
+      letter: LETTERS[index],
+    };
+    return { ride, marker };
+  });
+  const markers = options.map(({ marker }) => marker);
   const pricesDiffer = rides.some(({ totalCents }) => totalCents !== choice.ride.totalCents);
   return (
     <Card title={title}>
@@ -37,21 +47,26 @@ export function MeetingPoints({ trip, rides, choice, fromId }: MeetingPointsProp
         polyline={trip.polyline}
         markers={markers}
         focus={markers}
-        className="h-44 rounded-2xl"
+        className="h-52 rounded-2xl"
         onChoose={choice.choosePickup}
       />
       <RadioGroup label={title}>
-        {rides.map((ride) => (
+        {options.map(({ ride: { pickup, totalCents }, marker }) => (
           <RadioCard
-            key={ride.pickup.place.placeId}
-            label={ride.pickup.place.label}
+            key={marker.id}
+            leading={
+              <View aria-hidden>
+                <Pin marker={marker} />
+              </View>
+            }
+            label={marker.label}
             hint={joinDetails([
-              format.time(ride.pickup.at),
-              describeDistance(ride.pickup.distanceKm, from, i18n),
-              pricesDiffer && format.money(ride.totalCents),
+              format.time(pickup.at),
+              pricesDiffer && format.money(totalCents),
+              describeDistance(pickup.distanceKm, from, i18n),
             ])}
-            selected={ride === choice.ride}
-            onPress={() => choice.choosePickup(ride.pickup.place.placeId)}
+            selected={Boolean(marker.selected)}
+            onPress={() => choice.choosePickup(marker.id)}
           />
         ))}
       </RadioGroup>

@@ -73,9 +73,9 @@ export function SeatMap({ seatsTotal, choice }: { seatsTotal: number; choice: Ri
   const rows = BACK_ROWS.map((row) => row.filter((seat) => seat <= seatsTotal)).filter((row) => row.length > 0);
   return (
     <Card title={t('search.seatMap.title')}>
-      <View className="flex-row flex-wrap items-center justify-evenly gap-3">
+      <View className="items-center gap-3">
         <View className="w-48 gap-2.5 rounded-b-[32px] rounded-t-[56px] border-2 border-line bg-page p-3.5 pb-5">
-          <View className="mx-1.5 mt-2 h-6 rounded-b-md rounded-t-[28px] bg-water" />
+          <View className="mx-1.5 mt-2 h-6 rounded-b-md rounded-t-[28px] bg-blue-tint" />
           <View className="flex-row justify-between">
             <SteeringWheel />
             <Seat seat={1} choice={choice} />
@@ -88,7 +88,7 @@ export function SeatMap({ seatsTotal, choice }: { seatsTotal: number; choice: Ri
             </View>
           ))}
         </View>
-        <View aria-hidden className="gap-2">
+        <View aria-hidden className="flex-row flex-wrap justify-center gap-x-5">
           {STATES.map((state) => (
             <View key={state} className="flex-row items-center gap-2">
               <View className={cx('h-4 w-4 rounded', seatColours({ state }))} />
