@@ -5,11 +5,12 @@ import sharp from 'sharp';
 import type { ApiClient, UserClient } from '../backend/harness/api-client';
 import { confirmSeat, driveTrip } from '../backend/harness/booking-fixtures';
 import { findDateAhead, publishTrip } from '../backend/harness/trip-fixtures';
-import { PATHS } from '../frontend/src/router/routes';
+// The app is CommonJS to Node, so its exports arrive as one default.
+import routes from '../frontend/src/router/routes';
 import { expect, expectAccessible, test } from './fixtures';
 
 const MAX_FIRST_LOAD_BYTES = 800_000;
-const { Tabs, ...STACK_PATHS } = PATHS;
+const { Tabs, ...STACK_PATHS } = routes.PATHS;
 const DRIVERS_PAGES = ['Publish', 'EditTrip', 'Republish', 'Series', 'DriverTrip', 'Earnings', 'Vehicles'];
 
 /** A driver and a passenger with a past and a coming trip, and the links that each can open. */
