@@ -2,15 +2,15 @@
 import { listThreadsContract } from '@carpool/domain/contracts/chat-contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import type { ApiClient, UserClient } from '../backend/harness/api-client';
 import { confirmSeat, driveTrip } from '../backend/harness/booking-fixtures';
 import { findDateAhead, publishTrip } from '../backend/harness/trip-fixtures';
-// The app is CommonJS to Node, so its exports arrive as one default.
-import routes from '../frontend/src/router/routes';
 import { expect, expectAccessible, test } from './fixtures';
 
 const MAX_FIRST_LOAD_BYTES = 800_000;
-const { Tabs, ...STACK_PATHS } = routes.PATHS;
+// The app is a CommonJS package, whose TypeScript Playwright can't import from here.
+const { Tabs, ...STACK_PATHS } = requireTypeScript('../frontend/src/router/routes.ts', import.meta.url).PATHS;
 const DRIVERS_PAGES = ['Publish', 'EditTrip', 'Republish', 'Series', 'DriverTrip', 'Earnings', 'Vehicles'];
 
 /** A driver and a passenger with a past and a coming trip, and the links that each can open. */
