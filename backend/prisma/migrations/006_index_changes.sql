@@ -29,6 +29,9 @@ CREATE TRIGGER seat_claims_log AFTER INSERT OR UPDATE OR DELETE ON seat_claims F
 CREATE FUNCTION log_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO index_changes (user_id) VALUES (NEW.id);
+  IF (NEW.suspended_at, NEW.deleted_at) IS DISTINCT FROM (OLD.suspended_at, OLD.deleted_at) THEN
+    INSERT INTO index_changes (trip_id) SELECT id FROM trips WHERE driver_id = NEW.id AND status IN ('open', 'full');
+  END IF;
   RETURN NULL;
 END $$;
 CREATE TRIGGER users_log

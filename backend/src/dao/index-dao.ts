@@ -2,7 +2,7 @@
 import type { OfferedTrip } from '../matching/indexed-trip';
 import type { Searcher } from '../matching/match-query';
 import { runPrepared, type Db, type Pool } from './database';
-import { PERSON_COLUMNS, type PersonRow, type UserRow } from './user-dao';
+import { PERSON_COLUMNS, type PersonRow } from './user-dao';
 
 /** How far a reader has got: it has seen every transaction below `nextXact` except `openXacts`. */
 export interface LogMark {
@@ -17,8 +17,6 @@ export interface Changes extends LogMark {
   tripIds: string[];
   userIds: string[];
 }
-
-export type DriverRow = PersonRow & Pick<UserRow, 'suspendedAt' | 'deletedAt'>;
 
 // Not prepared: a plan made while the log was empty would scan all of it once it had grown.
 const CHANGES = `
@@ -51,7 +49,9 @@ const OFFERED_TRIPS = `
       SELECT unnest(ARRAY[pickup_place_id, dropoff_place_id]) FROM bookings
       WHERE trip_id = trips.id AND status IN ('requested', 'confirmed') AND pickup_detour_min + dropoff_detour_min > 0
     )) AS "livePlaceIds"
-  FROM trips WHERE status IN ('open', 'full')`;
+  FROM trips
+  WHERE id = ANY ($1) AND status IN ('open', 'full')
+    AND (SELECT suspended_at IS NULL AND deleted_at IS NULL FROM users WHERE users.id = driver_id)`;
 
 /** What has committed since a mark, and the new mark. With no mark it gives only the new one. */
 export async function readChanges(pool: Pool, since: LogMark | null): Promise<Changes> {
@@ -62,9 +62,9 @@ export async function deleteOldChanges(db: Db, keptMin: number): Promise<void> {
   await db.$executeRaw`DELETE FROM index_changes WHERE logged_at < clock_timestamp() - ${keptMin} * interval '1 minute'`;
 }
 
-/** Those of the given trips that are still open or full. */
+/** Those of the given trips that are still open or full, with a driver in good standing. */
 export async function findOfferedTrips(pool: Pool, ids: string[]): Promise<OfferedTrip[]> {
-  return (await pool.query<OfferedTrip>(`${OFFERED_TRIPS} AND id = ANY ($1)`, [ids])).rows;
+  return (await pool.query<OfferedTrip>(OFFERED_TRIPS, [ids])).rows;
 }
 
 export async function findOfferedTripIds(db: Db): Promise<string[]> {
@@ -72,10 +72,10 @@ export async function findOfferedTripIds(db: Db): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-export function findDrivers(db: Db, ids: string[]): Promise<DriverRow[]> {
+export function findDrivers(db: Db, ids: string[]): Promise<PersonRow[]> {
   return db.user.findMany({
     where: { id: { in: ids } },
-    select: { ...PERSON_COLUMNS, suspendedAt: true, deletedAt: true },
+    select: PERSON_COLUMNS,
   });
 }
 

@@ -1,90 +1,93 @@
 // Stage 1, candidates: among the trips on the road on one date, those that pass near two places in that order.
 import type { IndexedTrip } from './indexed-trip';
 
-/** The calls worth looking at: `firstPickup` to `lastPickup`, and `firstDropoff` to `lastDropoff`. */
-export interface Span {
+/** A trip and the calls worth looking at: `firstPickup` to `lastPickup`, and `firstDropoff` to `lastDropoff`. */
+export interface Candidate {
+  trip: IndexedTrip;
+  /** Its route's calls. Reading them for all candidates in one tight loop lets the waits for memory overlap. */
+  calls: Int32Array;
   firstPickup: number;
   lastPickup: number;
   firstDropoff: number;
   lastDropoff: number;
 }
 
-export type VisitCandidate = (trip: IndexedTrip, span: Span) => void;
-
-/** The first and last call of each run within some cells. It is reused, so that a search allocates nothing per run. */
+/** The first and last call of each slot within some cells. It is reused, so that a search allocates nothing here. */
 class Passes {
-  readonly runs: number[] = [];
-  readonly first: number[] = [];
-  readonly last: number[] = [];
-  private readonly seenIn: number[] = [];
-  private round = 0;
+  slots = new Int32Array();
+  first = new Int32Array();
+  last = new Int32Array();
+  count = 0;
 
-  has(run: number): boolean {
-    return this.seenIn[run] === this.round;
-  }
-
-  gather(postings: Map<number, number[]>, cells: number[], runCount: number): void {
-    this.round += 1;
-    this.runs.length = 0;
-    while (this.seenIn.length < runCount) [this.seenIn, this.first, this.last].forEach((column) => column.push(0));
-    for (const cell of cells) {
-      const triples = postings.get(cell) ?? [];
-      for (let at = 0; at < triples.length; at += 3) this.add(triples[at]!, triples[at + 1]!, triples[at + 2]!);
+  gather(postings: Map<number, number[]>, cells: number[], slotCount: number): void {
+    if (this.slots.length < slotCount) {
+      this.slots = new Int32Array(2 * slotCount);
+      this.first = new Int32Array(2 * slotCount);
+      this.last = new Int32Array(2 * slotCount);
     }
+    this.last.fill(-1, 0, slotCount);
+    this.count = 0;
+    for (const cell of cells) this.addAll(postings.get(cell) ?? []);
   }
 
-  private add(run: number, first: number, last: number): void {
-    const isNew = !this.has(run);
-    if (isNew) this.runs.push(run);
-    this.seenIn[run] = this.round;
-    if (isNew || first < this.first[run]!) this.first[run] = first;
-    if (isNew || last > this.last[run]!) this.last[run] = last;
+  private addAll(triples: number[]): void {
+    const { slots, first, last } = this;
+    for (let at = 0; at < triples.length; at += 3) {
+      const slot = triples[at]!;
+      const isNew = last[slot]! < 0;
+      if (isNew) slots[this.count++] = slot;
+      first[slot] = isNew ? triples[at + 1]! : Math.min(first[slot]!, triples[at + 1]!);
+      last[slot] = Math.max(last[slot]!, triples[at + 2]!);
+    }
   }
 }
 
 const pickups = new Passes();
 const dropoffs = new Passes();
 
-/** A run is all the day's trips on one route. Each map cell lists the runs that call in it, as plain numbers. */
+/** Each trip has a numbered slot, and each map cell lists the slots that call in it, so other trips are never read. */
 export class DaySheet {
   tripCount = 0;
-  private readonly runs: IndexedTrip[][] = [];
-  private readonly runByRoute = new Map<number, number>();
-  /** By cell: triples of a run and its first and last call there. */
+  private readonly trips: (IndexedTrip | null)[] = [];
+  /** A slot outlives its trip, since a trip comes back on the same route whenever its seats change. */
+  private readonly freeSlotsByRoute = new Map<number, number[]>();
+  /** By cell: triples of a slot and its first and last call there. */
   private readonly postings = new Map<number, number[]>();
 
   add(trip: IndexedTrip): void {
     this.tripCount += 1;
-    const { id, cells } = trip.route;
-    const known = this.runByRoute.get(id);
-    if (known !== undefined) return void this.runs[known]!.push(trip);
-    const run = this.runs.push([trip]) - 1;
-    this.runByRoute.set(id, run);
-    for (let at = 0; at < cells.length; at += 3) {
-      const triples = this.postings.get(cells[at]!);
-      if (triples) triples.push(run, cells[at + 1]!, cells[at + 2]!);
-      else this.postings.set(cells[at]!, [run, cells[at + 1]!, cells[at + 2]!]);
-    }
+    this.trips[this.freeSlotsByRoute.get(trip.route.id)?.pop() ?? this.openSlot(trip.route.cells)] = trip;
   }
 
   remove(trip: IndexedTrip): void {
     this.tripCount -= 1;
-    const trips = this.runs[this.runByRoute.get(trip.route.id)!]!;
-    trips.splice(trips.indexOf(trip), 1);
+    const slot = this.trips.indexOf(trip);
+    this.trips[slot] = null;
+    this.freeSlotsByRoute.set(trip.route.id, [...(this.freeSlotsByRoute.get(trip.route.id) ?? []), slot]);
   }
 
-  visitCandidates(fromCells: number[], toCells: number[], visit: VisitCandidate): void {
-    pickups.gather(this.postings, fromCells, this.runs.length);
-    dropoffs.gather(this.postings, toCells, this.runs.length);
-    for (const run of dropoffs.runs) {
-      if (!pickups.has(run) || pickups.first[run]! >= dropoffs.last[run]!) continue;
-      const span: Span = {
-        firstPickup: pickups.first[run]!,
-        lastPickup: pickups.last[run]!,
-        firstDropoff: dropoffs.first[run]!,
-        lastDropoff: dropoffs.last[run]!,
-      };
-      for (const trip of this.runs[run]!) visit(trip, span);
+  findCandidates(fromCells: number[], toCells: number[]): Candidate[] {
+    pickups.gather(this.postings, fromCells, this.trips.length);
+    dropoffs.gather(this.postings, toCells, this.trips.length);
+    const candidates: Candidate[] = [];
+    for (let at = 0; at < dropoffs.count; at += 1) {
+      const slot = dropoffs.slots[at]!;
+      const [firstPickup, lastPickup, lastDropoff] = [pickups.first[slot]!, pickups.last[slot]!, dropoffs.last[slot]!];
+      const trip = lastPickup >= 0 && firstPickup < lastDropoff && this.trips[slot];
+      if (!trip) continue;
+      const firstDropoff = dropoffs.first[slot]!;
+      candidates.push({ trip, calls: trip.route.calls, firstPickup, lastPickup, firstDropoff, lastDropoff });
     }
+    return candidates;
+  }
+
+  private openSlot(cells: Int32Array): number {
+    const slot = this.trips.length;
+    for (let at = 0; at < cells.length; at += 3) {
+      const triples = this.postings.get(cells[at]!);
+      if (triples) triples.push(slot, cells[at + 1]!, cells[at + 2]!);
+      else this.postings.set(cells[at]!, [slot, cells[at + 1]!, cells[at + 2]!]);
+    }
+    return slot;
   }
 }

@@ -1,11 +1,9 @@
 // A trip as the index holds it: only what matching and a search result need.
 import { PREFERENCES } from '@carpool/domain/contracts/fields';
-import { listAddedCalls, type IndexedRoute } from './indexed-route';
+import { getDetourMinAt, listAddedCalls, type IndexedRoute } from './indexed-route';
 
 export interface IndexedDriver {
   id: string;
-  /** False once suspended or deleted. */
-  active: boolean;
   /** The public card, ready to send. */
   cardJson: string;
 }
@@ -79,7 +77,7 @@ export function toIndexedTrip(offered: OfferedTrip, route: IndexedRoute, driver:
     tollCents: offered.tollCents,
     prefsMask: toPrefsMask(offered.prefs),
     maxDetourMin: offered.maxDetourMin,
-    detourLeftMin: liveCalls.reduce((leftMin, call) => leftMin - route.detourMin[call]!, offered.maxDetourMin),
+    detourLeftMin: liveCalls.reduce((leftMin, call) => leftMin - getDetourMinAt(route, call), offered.maxDetourMin),
     liveCalls: share(liveCalls),
     confirmedCalls: share(listAddedCalls(route, offered.addedPlaceIds)),
     claims: share(offered.claims),

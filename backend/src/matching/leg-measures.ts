@@ -1,7 +1,7 @@
 // The detour, seats, times and price of riding a trip between two of its calls. Search and booking both use these.
 import { priceLeg } from '@carpool/domain/rules/price-rules';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
-import { getPlaceAt } from './indexed-route';
+import { getDetourMinAt, getMetresAt, getMinutesAt, getPlaceAt } from './indexed-route';
 import type { IndexedTrip, Schedule } from './indexed-trip';
 
 /** Who asks, and when: lapsed holds and the asker's own hold leave a seat free. */
@@ -12,7 +12,7 @@ export interface Asker {
 
 /** A stop that a live booking has already added costs nothing more. */
 export function measureDetourMin(trip: IndexedTrip, call: number): number {
-  return trip.liveCalls.length > 0 && trip.liveCalls.includes(call) ? 0 : trip.route.detourMin[call]!;
+  return trip.liveCalls.length > 0 && trip.liveCalls.includes(call) ? 0 : getDetourMinAt(trip.route, call);
 }
 
 export function measureLegDetourMin(trip: IndexedTrip, pickup: number, dropoff: number): number {
@@ -24,7 +24,7 @@ export function maskFreeSeats(trip: IndexedTrip, pickup: number, dropoff: number
   let free = (1 << trip.seatsTotal) - 1;
   for (const claim of trip.claims) {
     const holds = claim.untilMs === null || (claim.untilMs > asker.nowMs && claim.passengerId !== asker.userId);
-    if (holds && claim.fromM < trip.route.atM[dropoff]! && trip.route.atM[pickup]! < claim.toM) {
+    if (holds && claim.fromM < getMetresAt(trip.route, dropoff) && getMetresAt(trip.route, pickup) < claim.toM) {
       free &= ~(1 << (claim.seat - 1));
     }
   }
@@ -39,8 +39,8 @@ export function countBits(mask: number): number {
 
 /** When the car reaches a call, after the detours of the confirmed stops before it. */
 export function timeCall({ route, departMs, confirmedCalls }: Schedule, call: number): number {
-  let atMin = route.atMin[call]!;
-  for (const added of confirmedCalls) if (added < call) atMin += route.detourMin[added]!;
+  let atMin = getMinutesAt(route, call);
+  for (const added of confirmedCalls) if (added < call) atMin += getDetourMinAt(route, added);
   return departMs + atMin * MINUTE_MS;
 }
 
@@ -50,7 +50,7 @@ export function isAhead(pickupMs: number, nowMs: number): boolean {
 
 /** A passenger's own pickup delays their drop-off, even before it is confirmed. */
 export function timeDropoff(schedule: Schedule, pickup: number, dropoff: number): number {
-  const ownMin = schedule.confirmedCalls.includes(pickup) ? 0 : schedule.route.detourMin[pickup]!;
+  const ownMin = schedule.confirmedCalls.includes(pickup) ? 0 : getDetourMinAt(schedule.route, pickup);
   return timeCall(schedule, dropoff) + ownMin * MINUTE_MS;
 }
 
@@ -58,6 +58,6 @@ export function timeDropoff(schedule: Schedule, pickup: number, dropoff: number)
 export function priceCalls({ route, seatPriceCents }: IndexedTrip, pickup: number, dropoff: number): number {
   const isWhole =
     getPlaceAt(route, pickup).cityId === route.origin.cityId && getPlaceAt(route, dropoff).cityId === route.dest.cityId;
-  const riddenM = isWhole ? route.distanceM : route.atM[dropoff]! - route.atM[pickup]!;
+  const riddenM = isWhole ? route.distanceM : getMetresAt(route, dropoff) - getMetresAt(route, pickup);
   return priceLeg(seatPriceCents, riddenM, route.distanceM);
 }

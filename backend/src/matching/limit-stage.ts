@@ -22,7 +22,7 @@ export interface MeasuredRide extends Meeting {
 }
 
 export function isOfferedTo({ driver }: IndexedTrip, { blockedIds }: RideQuery): boolean {
-  return driver.active && (blockedIds.size === 0 || !blockedIds.has(driver.id));
+  return blockedIds.size === 0 || !blockedIds.has(driver.id);
 }
 
 export function hasRequiredPrefs(trip: IndexedTrip, { requiredPrefs }: MatchQuery): boolean {
@@ -38,8 +38,8 @@ export function measureRide(trip: IndexedTrip, { pickup, dropoff }: Meeting, que
     dropoff,
     pickupMs,
     pickupLocalMin: toLocalMinutes(pickupMs, getPlaceAt(trip.route, pickup).timeZone),
-    pickupHm: query.from.roadHm[trip.route.places[pickup]!]!,
-    dropoffHm: query.to.roadHm[trip.route.places[dropoff]!]!,
+    pickupHm: query.from.roadHm[getPlaceAt(trip.route, pickup).index]!,
+    dropoffHm: query.to.roadHm[getPlaceAt(trip.route, dropoff).index]!,
     detourMin: measureLegDetourMin(trip, pickup, dropoff),
     seatPriceCents,
     totalCents: priceSeats(seatPriceCents, query.seats).totalCents,

@@ -1,13 +1,14 @@
 // Stage 2, meeting points: the pickup and drop-off that best trade the passenger's distance against the driver's detour.
-import type { Span } from './day-sheet';
+import type { Candidate } from './day-sheet';
+import { getMetresAt, unpackOffRouteM, unpackPlaceIndex } from './indexed-route';
 import type { IndexedTrip } from './indexed-trip';
 import { countBits, maskFreeSeats, measureDetourMin, measureLegDetourMin } from './leg-measures';
 import type { RideQuery } from './match-query';
 import { OUT_OF_REACH, type Reach } from './place-reach';
 
-/** A minute of the driver's weighs as much as half a km of the passenger's. Costs are in tenths of a km. */
+/** Costs are in tenths of a km, and a minute of the driver's weighs as much as half a km of the passenger's. */
 export const DETOUR_COST_HM = 5;
-const UNUSABLE = 1_000_000;
+const NO_CALL = -1;
 
 /** Two calls of a trip. */
 export interface Meeting {
@@ -15,8 +16,10 @@ export interface Meeting {
   dropoff: number;
 }
 
-/** One end of the ride: the calls to try, and the place they should be near. */
+/** One end of a ride: the calls to try, and the place that they should be near. */
 interface End {
+  trip: IndexedTrip;
+  calls: Int32Array;
   first: number;
   last: number;
   near: Reach;
@@ -24,44 +27,54 @@ interface End {
   maxHm: number;
 }
 
-function toEnds(span: Span, { from, to, maxPickupHm }: RideQuery): [End, End] {
-  return [
-    { first: span.firstPickup, last: span.lastPickup, near: from, other: to, maxHm: maxPickupHm },
-    { first: span.firstDropoff, last: span.lastDropoff, near: to, other: from, maxHm: OUT_OF_REACH },
-  ];
+function toPickupEnd({ trip, calls, firstPickup, lastPickup }: Candidate, query: RideQuery): End {
+  return {
+    trip,
+    calls,
+    first: firstPickup,
+    last: lastPickup,
+    near: query.from,
+    other: query.to,
+    maxHm: query.maxPickupHm,
+  };
+}
+
+function toDropoffEnd({ trip, calls, firstDropoff, lastDropoff }: Candidate, query: RideQuery): End {
+  return {
+    trip,
+    calls,
+    first: firstDropoff,
+    last: lastDropoff,
+    near: query.to,
+    other: query.from,
+    maxHm: OUT_OF_REACH,
+  };
 }
 
 /** A call must be nearer to its own end than to the other, or two close towns would match a car going the wrong way. */
-function costCall(trip: IndexedTrip, call: number, { near, other, maxHm }: End): number {
-  const place = trip.route.places[call]!;
-  const roadHm = near.roadHm[place]!;
-  if (roadHm >= other.roadHm[place]! || roadHm > maxHm) return UNUSABLE;
-  const detourMin = measureDetourMin(trip, call);
-  if (detourMin > trip.detourLeftMin || trip.route.offRouteM[call]! > near.slackM[place]!) return UNUSABLE;
-  return roadHm + detourMin * DETOUR_COST_HM;
+function costCall({ trip, calls, near, other, maxHm }: End, call: number): number {
+  const word = calls[call]!;
+  const place = unpackPlaceIndex(word);
+  const hm = near.roadHm[place]!;
+  const isUsable = hm < other.roadHm[place]! && hm <= maxHm && unpackOffRouteM(word) <= near.slackM[place]!;
+  return isUsable ? hm + DETOUR_COST_HM * measureDetourMin(trip, call) : OUT_OF_REACH;
 }
 
-/** -1 if no call will do. */
-function findCheapestCall(trip: IndexedTrip, end: End): number {
-  let cheapest = -1;
-  let lowestCost = UNUSABLE;
-  for (let call = end.first; call <= end.last; call += 1) {
-    const cost = costCall(trip, call, end);
-    if (cost < lowestCost) {
-      cheapest = call;
-      lowestCost = cost;
-    }
+/** The first of the cheapest calls that cost less than `bound` and pass `accept`. */
+function findCheapestCall(end: End, bound = OUT_OF_REACH, accept?: (call: number) => boolean): number {
+  const { calls, last } = end;
+  const { roadHm } = end.near;
+  let cheapest = NO_CALL;
+  let lowestCost = bound;
+  for (let call = end.first; call <= last; call += 1) {
+    // Most calls lose on distance alone.
+    if (roadHm[unpackPlaceIndex(calls[call]!)]! >= lowestCost) continue;
+    const cost = costCall(end, call);
+    if (cost >= lowestCost || (accept && !accept(call))) continue;
+    cheapest = call;
+    lowestCost = cost;
   }
   return cheapest;
-}
-
-function rankCalls(trip: IndexedTrip, end: End): { call: number; cost: number }[] {
-  const options = [];
-  for (let call = end.first; call <= end.last; call += 1) {
-    const cost = costCall(trip, call, end);
-    if (cost < UNUSABLE) options.push({ call, cost });
-  }
-  return options.sort((a, b) => a.cost - b.cost);
 }
 
 function hasSeats(trip: IndexedTrip, pickup: number, dropoff: number, query: RideQuery): boolean {
@@ -70,32 +83,55 @@ function hasSeats(trip: IndexedTrip, pickup: number, dropoff: number, query: Rid
 
 function fits(trip: IndexedTrip, pickup: number, dropoff: number, query: RideQuery): boolean {
   return (
-    trip.route.atM[pickup]! < trip.route.atM[dropoff]! &&
     measureLegDetourMin(trip, pickup, dropoff) <= trip.detourLeftMin &&
+    getMetresAt(trip.route, pickup) < getMetresAt(trip.route, dropoff) &&
     hasSeats(trip, pickup, dropoff, query)
   );
 }
 
-/** Each usable pickup with its best drop-off, best first. */
-export function listMeetings(trip: IndexedTrip, span: Span, query: RideQuery): Meeting[] {
-  const [pickupEnd, dropoffEnd] = toEnds(span, query);
-  const dropoffs = rankCalls(trip, dropoffEnd);
-  const meetings = [];
-  for (const pickup of rankCalls(trip, pickupEnd)) {
-    const dropoff = dropoffs.find(({ call }) => fits(trip, pickup.call, call, query));
-    if (dropoff) meetings.push({ pickup: pickup.call, dropoff: dropoff.call, cost: pickup.cost + dropoff.cost });
-  }
-  return meetings.sort((a, b) => a.cost - b.cost);
+/** Drops unusable calls from both sides of an end, which must have a usable one. */
+function trim(end: End): void {
+  while (costCall(end, end.first) === OUT_OF_REACH) end.first += 1;
+  while (costCall(end, end.last) === OUT_OF_REACH) end.last -= 1;
 }
 
-/** The first of `listMeetings`, found without sorting when the two cheapest calls go together, as they mostly do. */
-export function chooseMeeting(trip: IndexedTrip, span: Span, query: RideQuery): Meeting | undefined {
-  // Every leg covers the stretch between the two spans.
-  if (span.lastPickup < span.firstDropoff && !hasSeats(trip, span.lastPickup, span.firstDropoff, query))
-    return undefined;
-  const [pickupEnd, dropoffEnd] = toEnds(span, query);
-  const pickup = findCheapestCall(trip, pickupEnd);
-  const dropoff = pickup < 0 ? -1 : findCheapestCall(trip, dropoffEnd);
-  if (dropoff < 0) return undefined;
-  return fits(trip, pickup, dropoff, query) ? { pickup, dropoff } : listMeetings(trip, span, query)[0];
+/** For when the two cheapest calls don't go together: pairs each pickup that could still win. */
+function searchPairs(pickups: End, dropoffs: End, lowestDropoffCost: number, query: RideQuery): Meeting | undefined {
+  const { trip } = pickups;
+  trim(pickups);
+  trim(dropoffs);
+  // The car goes the other way, or even the shortest leg lacks seats.
+  if (pickups.first >= dropoffs.last || !hasSeats(trip, pickups.last, dropoffs.first, query)) return undefined;
+  let best: Meeting | undefined;
+  let bestCost = OUT_OF_REACH;
+  for (let pickup = pickups.first; pickup <= pickups.last; pickup += 1) {
+    const cost = costCall(pickups, pickup);
+    if (cost + lowestDropoffCost >= bestCost) continue;
+    const dropoff = findCheapestCall(dropoffs, bestCost - cost, (call) => fits(trip, pickup, call, query));
+    if (dropoff === NO_CALL) continue;
+    best = { pickup, dropoff };
+    bestCost = cost + costCall(dropoffs, dropoff);
+  }
+  return best;
+}
+
+/** The cheapest pair that fits; among equals, the earliest. */
+export function chooseMeeting(candidate: Candidate, query: RideQuery): Meeting | undefined {
+  const pickups = toPickupEnd(candidate, query);
+  const pickup = findCheapestCall(pickups);
+  if (pickup === NO_CALL) return undefined;
+  const dropoffs = toDropoffEnd(candidate, query);
+  const dropoff = findCheapestCall(dropoffs);
+  if (dropoff === NO_CALL) return undefined;
+  if (fits(candidate.trip, pickup, dropoff, query)) return { pickup, dropoff };
+  return searchPairs(pickups, dropoffs, costCall(dropoffs, dropoff), query);
+}
+
+/** Each usable pickup with its best drop-off, best first. */
+export function listMeetings(candidate: Candidate, query: RideQuery): Meeting[] {
+  const [pickups, dropoffs] = [toPickupEnd(candidate, query), toDropoffEnd(candidate, query)];
+  const cost = ({ pickup, dropoff }: Meeting): number => costCall(pickups, pickup) + costCall(dropoffs, dropoff);
+  return [...candidate.calls.keys()]
+    .flatMap((call) => chooseMeeting({ ...candidate, firstPickup: call, lastPickup: call }, query) ?? [])
+    .sort((a, b) => cost(a) - cost(b));
 }

@@ -2,7 +2,7 @@
 import { DAY_MS, MINUTE_MS } from '@carpool/domain/utils/duration';
 import { toLocalMinutes } from '../utils/zoned-time';
 import { DaySheet } from './day-sheet';
-import type { IndexedRoute } from './indexed-route';
+import { getMinutesAt, type IndexedRoute } from './indexed-route';
 import type { IndexedDriver, IndexedTrip } from './indexed-trip';
 
 export const DAY_MIN = DAY_MS / MINUTE_MS;
@@ -24,7 +24,7 @@ class Shared<Key, Item extends { id: Key }> {
 
 /** Days since 1970 on which any pickup can fall, on any of the route's clocks and with the whole budget used. */
 function listDays({ route, departMs, maxDetourMin }: IndexedTrip): number[] {
-  const lastMs = departMs + (route.atMin.at(-1)! + maxDetourMin) * MINUTE_MS;
+  const lastMs = departMs + (getMinutesAt(route, route.calls.length - 1) + maxDetourMin) * MINUTE_MS;
   const toDays = (instantMs: number): number[] =>
     route.timeZones.map((timeZone) => Math.floor(toLocalMinutes(instantMs, timeZone) / DAY_MIN));
   const first = Math.min(...toDays(departMs));

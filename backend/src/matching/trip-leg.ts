@@ -3,7 +3,7 @@ import type { Refusal } from '@carpool/domain/refusals/refusal';
 import { detourExceeded, notOnRoute, pickupPassed, wrongOrder } from '@carpool/domain/refusals/trip-refusals';
 import type { GeoPlace } from '../geo/geo-types';
 import { toDistanceKm } from '../geo/route-view';
-import { findCall, getPlaceAt, type IndexedRoute } from './indexed-route';
+import { getDetourMinAt, getMetresAt, findCall, getPlaceAt, type IndexedRoute } from './indexed-route';
 import type { IndexedTrip } from './indexed-trip';
 import { isAhead, measureLegDetourMin, priceCalls, timeCall, timeDropoff } from './leg-measures';
 
@@ -38,9 +38,9 @@ export interface Leg {
 function toLegEnd(route: IndexedRoute, call: number, atMs: number): LegEnd {
   return {
     place: getPlaceAt(route, call),
-    metres: route.atM[call]!,
+    metres: getMetresAt(route, call),
     at: new Date(atMs),
-    detourMin: route.detourMin[call]!,
+    detourMin: getDetourMinAt(route, call),
   };
 }
 
@@ -49,7 +49,7 @@ export function measureLeg(trip: IndexedTrip, from: GeoPlace, to: GeoPlace, nowM
   const { route } = trip;
   const [pickup, dropoff] = [findCall(route, from), findCall(route, to)];
   if (pickup < 0 || dropoff < 0) return notOnRoute(pickup < 0 ? 'pickupId' : 'dropoffId');
-  const riddenM = route.atM[dropoff]! - route.atM[pickup]!;
+  const riddenM = getMetresAt(route, dropoff) - getMetresAt(route, pickup);
   if (riddenM <= 0) return wrongOrder();
   const pickupMs = timeCall(trip, pickup);
   if (!isAhead(pickupMs, nowMs)) return pickupPassed();

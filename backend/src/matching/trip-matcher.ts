@@ -11,12 +11,12 @@ import type { TripIndex } from './trip-index';
 /** One ride for each trip that matches, in no order. */
 export function findRides(index: TripIndex, query: MatchQuery): MeasuredRide[] {
   const rides: MeasuredRide[] = [];
-  index.findSheet(query.day)?.visitCandidates(query.from.cells, query.to.cells, (trip, span) => {
-    const meeting = hasRequiredPrefs(trip, query) && chooseMeeting(trip, span, query);
-    if (!meeting) return;
-    const ride = measureRide(trip, meeting, query);
-    if (passesFilters(ride, query) && isOfferedTo(trip, query)) rides.push(ride);
-  });
+  for (const candidate of index.findSheet(query.day)?.findCandidates(query.from.cells, query.to.cells) ?? []) {
+    const { trip } = candidate;
+    const meeting = hasRequiredPrefs(trip, query) && isOfferedTo(trip, query) && chooseMeeting(candidate, query);
+    const ride = meeting && measureRide(trip, meeting, query);
+    if (ride && passesFilters(ride, query)) rides.push(ride);
+  }
   return rides;
 }
 
@@ -28,8 +28,9 @@ export function fillPage(index: TripIndex, query: MatchQuery, page: Page): Page 
 /** The ways to ride one trip, one for each pickup that is still ahead, best first. */
 export function listTripRides(trip: IndexedTrip, query: RideQuery): MeasuredRide[] {
   if (!isOfferedTo(trip, query)) return [];
-  const last = trip.route.places.length - 1;
-  return listMeetings(trip, { firstPickup: 0, lastPickup: last, firstDropoff: 0, lastDropoff: last }, query)
+  const { calls } = trip.route;
+  const last = calls.length - 1;
+  return listMeetings({ trip, calls, firstPickup: 0, lastPickup: last, firstDropoff: 0, lastDropoff: last }, query)
     .map((meeting) => measureRide(trip, meeting, query))
     .filter((ride) => isAhead(ride.pickupMs, query.nowMs));
 }

@@ -1,7 +1,8 @@
 // Copies trips, with their routes and drivers, from the database into a search index.
 import type { Database } from '../dao/database';
-import { findDrivers, findOfferedTrips, type DriverRow } from '../dao/index-dao';
+import { findDrivers, findOfferedTrips } from '../dao/index-dao';
 import { findRouteCalls } from '../dao/route-dao';
+import type { PersonRow } from '../dao/user-dao';
 import { toIndexedRoute } from '../matching/indexed-route';
 import { toIndexedTrip, type IndexedDriver } from '../matching/indexed-trip';
 import type { TripIndex } from '../matching/trip-index';
@@ -14,8 +15,8 @@ function* inBatches(ids: string[]): Generator<string[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) yield ids.slice(at, at + BATCH_SIZE);
 }
 
-function toDriver(row: DriverRow): IndexedDriver {
-  return { id: row.id, active: !row.suspendedAt && !row.deletedAt, cardJson: JSON.stringify(toPerson(row)) };
+function toDriver(row: PersonRow): IndexedDriver {
+  return { id: row.id, cardJson: JSON.stringify(toPerson(row)) };
 }
 
 /** Takes what the index already has, and loads the rest. */

@@ -7,7 +7,7 @@ import { findTrip, updateBookingTimes, updateDriven, type TripBooking, type Trip
 import type { GeoPlace, Route } from '../geo/geo-types';
 import { requirePlace } from '../geo/place-catalogue';
 import { replanRoute } from '../geo/route-planner';
-import { findCall, getPlaceAt, listAddedCalls, toIndexedRoute } from '../matching/indexed-route';
+import { getDetourMinAt, findCall, getPlaceAt, listAddedCalls, toIndexedRoute } from '../matching/indexed-route';
 import type { Schedule } from '../matching/indexed-trip';
 import { timeCall, timeDropoff } from '../matching/leg-measures';
 import { tripFeedOf } from './trip-feed-service';
@@ -35,12 +35,12 @@ function toSchedule(trip: Planned, addedPlaceIds: string[]): Schedule {
 
 function listStops(schedule: Schedule): ItineraryStop[] {
   const { route, confirmedCalls } = schedule;
-  return [...route.places.keys()]
-    .filter((call) => route.detourMin[call] === 0 || confirmedCalls.includes(call))
+  return [...route.calls.keys()]
+    .filter((call) => getDetourMinAt(route, call) === 0 || confirmedCalls.includes(call))
     .map((call) => ({
       place: getPlaceAt(route, call),
       atMs: timeCall(schedule, call),
-      added: route.detourMin[call] !== 0,
+      added: getDetourMinAt(route, call) !== 0,
     }));
 }
 

@@ -23,7 +23,7 @@ export async function resolveLeg(app: AppContext, { tripId, pickupId, dropoffId 
   const [pickup, dropoff] = [requirePlace(pickupId, 'pickupId'), requirePlace(dropoffId, 'dropoffId')];
   const measureIn = (index: TripIndex): Leg | Refusal | undefined => {
     const trip = index.findTrip(tripId);
-    return trip?.driver.active ? measureLeg(trip, pickup, dropoff, app.clock.now().getTime()) : undefined;
+    return trip && measureLeg(trip, pickup, dropoff, app.clock.now().getTime());
   };
   const feed = tripFeedOf(app);
   let leg = measureIn(await feed.readTrips());
