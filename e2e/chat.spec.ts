@@ -49,7 +49,9 @@ test('check 11: a message sent in airplane mode is pending, survives a reload, a
   await expect(sender.getByRole('textbox', { name: 'Message' })).toHaveValue('A draft');
   await expect(button(recipient, /^Second/)).toHaveCount(0);
 
+  await sender.context().setOffline(true);
   isCutOff = false;
+  await sender.context().setOffline(false);
   await expect(button(recipient, /^(First|Second|Third)/)).toHaveText([/Third/, /Second/, /First/]);
   await expect(button(sender, /^You: Third.*Read$/)).toBeVisible();
 });

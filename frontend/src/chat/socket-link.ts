@@ -6,7 +6,7 @@ import { SECOND_MS } from '@carpool/domain/utils/duration';
 import { io } from 'socket.io-client';
 import type * as z from 'zod';
 
-const ACK_TIMEOUT_MS = 10 * SECOND_MS;
+const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 const REFUSED_PAUSE_MS = 2 * SECOND_MS;
 
 export type LinkEvents = ServerEvents & { connect: undefined; disconnect: unknown };
@@ -37,6 +37,7 @@ export function createSocketLink({ url, getAuth, refreshSession }: SocketSetting
     auth: (give) => give((auth = getAuth())),
     autoConnect: false,
     forceNew: true,
+    timeout: REPLY_TIMEOUT_MS,
     reconnectionDelay: SECOND_MS / 4,
   });
   let wanted = false;
@@ -50,7 +51,7 @@ export function createSocketLink({ url, getAuth, refreshSession }: SocketSetting
     if (!socket.connected) throw new Error('Not connected');
     const { engine } = socket.io;
     try {
-      return (await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(contract.event, input)) as Acknowledgement<
+      return (await socket.timeout(REPLY_TIMEOUT_MS).emitWithAck(contract.event, input)) as Acknowledgement<
         z.output<E['output']>
       >;
     } catch (error) {

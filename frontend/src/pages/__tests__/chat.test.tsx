@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import { peer } from '@/jest/memory-link';
@@ -39,7 +39,7 @@ test('offline, sends and the draft outlast a restart, then go out in order and s
   type('Half a thou');
   expect(screen.getAllByText('Pending')).toHaveLength(2);
 
-  cleanup();
+  screen.unmount();
   await renderApp(pair.passenger);
   await openThread();
   expect(screen.getAllByText('Pending')).toHaveLength(2);
