@@ -71,6 +71,7 @@ export function RouteMap({
             key={marker.id}
             coordinate={toCoordinate(marker)}
             title={marker.label}
+            zIndex={marker.selected ? 1 : 0}
             anchor={CENTRE}
             onPress={() => marker.kind === 'option' && onChoose?.(marker.id)}
           >

@@ -98,7 +98,7 @@ function FramedMap({
           <Tappable
             key={marker.id}
             aria-label={marker.label}
-            className={SPOT_CLASSES}
+            className={cx(SPOT_CLASSES, marker.selected && 'z-10')}
             style={toSpot(marker)}
             onPress={() => onChoose(marker.id)}
           >

@@ -1,6 +1,7 @@
 // Changing or ending a weekly series.
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
 import { useSeriesActions, useSeriesList } from '@/src/hooks/use-series';
 import { useToday } from '@/src/hooks/use-terms';
 import { useI18n } from '@/src/i18n/i18n';
@@ -22,7 +23,14 @@ export function EditSeriesPage({ route: { params } }: PageProps<'Series'>): Reac
   }
   return (
     <TripEditor purpose="series" title={title} initial={startFromSeries(series, today)} onSave={save}>
-      <Button label={t('publish.series.end')} variant="danger" busy={end.isPending} onPress={() => end.mutate()} />
+      <Notice tone="blue" message={t('publish.series.editHint')} />
+      <Button
+        label={t('publish.series.end')}
+        variant="danger"
+        size="small"
+        busy={end.isPending}
+        onPress={() => end.mutate()}
+      />
     </TripEditor>
   );
 }

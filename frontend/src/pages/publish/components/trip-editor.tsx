@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { FailureNotice, Notice } from '@/components/notice';
+import { FailureNotice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { VerifyFirst } from '@/components/verify-first';
@@ -50,7 +50,7 @@ interface TripEditorProps {
   /** Stands under the route until it has both ends. */
   introduction?: ReactNode;
   onSave: SaveDraft;
-  /** Goes last. */
+  /** Goes first. */
   children?: ReactNode;
 }
 
@@ -71,7 +71,7 @@ export function TripEditor({ purpose, title, initial, introduction, onSave, chil
       subtitle={route && summary}
       footer={form.hasEnds && <SubmitBar form={form} purpose={purpose} />}
     >
-      {purpose === 'series' && <Notice tone="blue" message={t('publish.series.editHint')} />}
+      {children}
       <RouteCard form={form} />
       {!form.hasEnds && introduction}
       {route && (
@@ -82,7 +82,6 @@ export function TripEditor({ purpose, title, initial, introduction, onSave, chil
           <PreferencesCard form={form} />
         </>
       )}
-      {children}
     </Screen>
   );
 }

@@ -87,14 +87,20 @@ function Reasons({ match: { trip, timeDiffMin, pickup, dropoff } }: { match: Mat
   const reasons = joinDetails([
     timeDiffMin !== null && describeTimeDiff(timeDiffMin, i18n),
     wanted.length > 0 && wanted.every((pref) => trip.prefs.includes(pref)) && t('search.ride.suited'),
-    isPartial && t('search.ride.partOf', { route: joinEnds(trip.originCity, trip.destCity) }),
   ]);
-  if (!reasons) return null;
+  if (!reasons && !isPartial) return null;
   return (
-    <View className="-mx-4 -mb-4 border-t border-line px-4 py-2.5">
-      <Text variant="caption" tone="muted">
-        {reasons}
-      </Text>
+    <View className="-mx-4 -mb-4 gap-0.5 border-t border-line px-4 py-2.5">
+      {reasons !== undefined && (
+        <Text variant="caption" className="font-semibold">
+          {reasons}
+        </Text>
+      )}
+      {isPartial && (
+        <Text variant="caption" tone="muted" className="font-normal">
+          {t('search.ride.partOf', { route: joinEnds(trip.originCity, trip.destCity) })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -60,11 +60,12 @@ export function MeetingPoints({ trip, rides, choice, fromId }: MeetingPointsProp
               </View>
             }
             label={marker.label}
-            hint={joinDetails([
-              format.time(pickup.at),
-              pricesDiffer && format.money(totalCents),
+            hint={[
+              joinDetails([format.time(pickup.at), pricesDiffer && format.money(totalCents)]),
               describeDistance(pickup.distanceKm, from, i18n),
-            ])}
+            ]
+              .filter(Boolean)
+              .join('\n')}
             selected={Boolean(marker.selected)}
             onPress={() => choice.choosePickup(marker.id)}
           />
