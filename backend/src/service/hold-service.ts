@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Hold, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
 import * as refusals from '@carpool/domain/refusals/booking-refusals';
-import { stillRunning } from '@carpool/domain/refusals/common-refusals';
+import { notFound, stillRunning } from '@carpool/domain/refusals/common-refusals';
 import type { Refusal } from '@carpool/domain/refusals/refusal';
 import { detourExceeded, tripClosed } from '@carpool/domain/refusals/trip-refusals';
 import { HOLD_MS, MAX_HOLDS, MAX_HOLDS_PER_TRIP_AND_DAY } from '@carpool/domain/rules/booking-rules';
@@ -53,7 +53,7 @@ export async function holdSeats(app: AppContext, passengerId: string, choice: Se
 
 export async function releaseHold(app: AppContext, passengerId: string, id: string): Promise<void> {
   const tripId = await findHeldTripId(app.db, id, passengerId);
-  if (!tripId) return;
+  if (!tripId) throw notFound();
   await inTransaction(app, async ({ db }) => {
     await lockTrip(db, tripId);
     await deleteIdleHold(db, id);
