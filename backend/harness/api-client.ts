@@ -64,10 +64,15 @@ export class ApiClient {
     return new UserClient(this.url, await this.call(createSandboxUserContract, { name, contact }));
   }
 
+  /** Asks for a sign-in code, and reads it from the outbox. */
+  async requestCode(contact: string): Promise<string> {
+    await this.call(sendCodeContract, { contact });
+    return (await this.readOutbox(contact)).findLast((body) => /^\d{6} /.test(body))?.slice(0, 6) ?? '';
+  }
+
   /** Signs in with a code, as a person would. A new account has no name and is not verified. */
   async signIn(contact = `${randomUUID()}@example.com`): Promise<UserClient> {
-    await this.call(sendCodeContract, { contact });
-    const code = (await this.readOutbox(contact)).findLast((body) => /^\d{6} /.test(body))?.slice(0, 6) ?? '';
+    const code = await this.requestCode(contact);
     return new UserClient(this.url, await this.call(verifyCodeContract, { contact, code }));
   }
 

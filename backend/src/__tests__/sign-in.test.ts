@@ -14,10 +14,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function requestCode(contact: string) {
-  await server.call(sendCodeContract, { contact });
-  return (await server.readOutbox(contact)).at(-1)!.slice(0, 6);
-}
+const requestCode = (contact: string) => server.requestCode(contact);
 const signIn = async (contact: string) => (await server.signIn(contact)).signedIn;
 const otherThan = (code: string) => (code === '000000' ? '111111' : '000000');
 
