@@ -9,9 +9,10 @@ import {
   type Quote,
   type SeatChoice,
 } from '@carpool/domain/contracts/checkout-contract';
+import { getTermsContract } from '@carpool/domain/contracts/service-contract';
 import { hasCode } from '../utils/api-error';
 import { call } from './client';
-import { queryOf, setCached, TRANSIENT, type ContractQuery } from './queries';
+import { invalidate, queryOf, setCached, TRANSIENT, type ContractQuery } from './queries';
 
 /** A code, null for none, or undefined for the one that saves most. */
 export type PromoChoice = string | null | undefined;
@@ -27,6 +28,8 @@ export async function tryPromo(seats: SeatChoice, promoCode: PromoChoice): Promi
 }
 
 export function holdSeats(seats: SeatChoice): Promise<Hold> {
+  // The countdown runs on the server's clock, which comes with the terms.
+  void invalidate(getTermsContract);
   return call(holdSeatsContract, seats);
 }
 

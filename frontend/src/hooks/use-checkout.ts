@@ -1,9 +1,10 @@
 // Checkout's state: the quote and its promo, the hold, and a payment that can always be tried again safely.
 import type { Hold, Quote, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
-import { onlineManager, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refreshBookings } from '../api/booking-api';
 import { placeOrder, quoteQuery, tryPromo, type PromoChoice } from '../api/checkout-api';
+import { myBookingsQuery } from '../api/my-trips-api';
 import { haptics } from '../ports/haptics';
 import { hasCode, isRefusal, type ApiError } from '../utils/api-error';
 import type { Action } from './use-action';
@@ -22,9 +23,27 @@ const PASSING = [
 
 const isDeadEnd = (error: unknown): error is ApiError => isRefusal(error) && !PASSING.includes(error.code);
 
-/** Whether the server said what became of the order. Otherwise it may have been booked. */
-const isAnswer = (error: unknown): boolean =>
-  isRefusal(error) ? !hasCode(error, 'request_in_progress', 'rate_limited') : hasCode(error, 'processor_unavailable');
+/** Whether an order may have been booked unknown to us, after a try that failed this way. */
+function isStillUnsettled(wasUnsettled: boolean, error: unknown): boolean {
+  if (hasCode(error, 'rate_limited')) return wasUnsettled;
+  return isRefusal(error) ? hasCode(error, 'request_in_progress') : !hasCode(error, 'processor_unavailable');
+}
+
+async function sendOrder({
+  hold,
+  shown,
+  method,
+}: {
+  hold: Hold;
+  shown: Quote;
+  method: PaymentMethod;
+}): Promise<string> {
+  const { promoCode, totalCents } = shown;
+  const payment = await method.authorise(totalCents);
+  const bookingId = await placeOrder({ holdId: hold.id, ...payment, promoCode, expectedTotalCents: totalCents });
+  method.keepNewCard();
+  return bookingId;
+}
 
 export interface Checkout {
   quote: UseQueryResult<Quote>;
@@ -43,31 +62,30 @@ export interface Checkout {
   failure: Error | null;
   /** Why these seats can't be booked at all. */
   deadEnd: ApiError | undefined;
+  /** A booking that the passenger already has on this trip. */
+  earlierBookingId: string | undefined;
 }
 
 export function useCheckout(seats: SeatChoice, onBooked: (bookingId: string) => void): Checkout {
   const hold = useSeatHold(seats);
-  const method = usePaymentMethod();
+  const upcoming = useInfiniteQuery(myBookingsQuery('upcoming')).data?.pages.flatMap((page) => page.bookings);
   const [promo, setPromo] = useState<PromoChoice>();
   const [isUnsettled, setUnsettled] = useState(false);
   const [wasOffline, setWasOffline] = useState(false);
 
   const order = useMutation({
-    mutationFn: async ({ holdId, shown }: { holdId: string; shown: Quote }) => {
-      const payment = await method.authorise(shown.totalCents);
-      return placeOrder({ holdId, ...payment, promoCode: shown.promoCode, expectedTotalCents: shown.totalCents });
-    },
+    mutationFn: sendOrder,
     onSuccess: () => {
       haptics.succeed();
-      method.keepNewCard();
       void refreshBookings();
     },
     onError: (error) => {
       haptics.fail();
-      setUnsettled(!isAnswer(error));
+      setUnsettled((was) => isStillUnsettled(was, error));
       if (hasCode(error, 'promo_invalid')) setPromo(undefined);
     },
   });
+  const method = usePaymentMethod(order.reset);
   const isPaying = order.isPending || order.isSuccess;
   // The booking spends its promo, so a quote read during the payment would show another total. It is read after.
   const quote = useQuery({ ...quoteQuery(seats, promo), enabled: !isPaying && !isUnsettled });
@@ -82,7 +100,7 @@ export function useCheckout(seats: SeatChoice, onBooked: (bookingId: string) => 
   const pay = (): void => {
     setWasOffline(!onlineManager.isOnline());
     if (!onlineManager.isOnline()) return haptics.fail();
-    if (hold.data && quote.data) order.mutate({ holdId: hold.data.id, shown: quote.data }, { onSuccess: onBooked });
+    if (hold.data && quote.data) order.mutate({ hold: hold.data, shown: quote.data, method }, { onSuccess: onBooked });
   };
   const holdAgain = (): void => {
     order.reset();
@@ -103,5 +121,6 @@ export function useCheckout(seats: SeatChoice, onBooked: (bookingId: string) => 
     wasOffline,
     failure: order.error ?? hold.error,
     deadEnd: [order.error, hold.error].find(isDeadEnd),
+    earlierBookingId: upcoming?.find(({ id, tripId }) => tripId === seats.tripId && id !== hold.data?.id)?.id,
   };
 }

@@ -19,6 +19,7 @@ interface MyTripsState {
 
 export function useMyTrips(): MyTripsState {
   const { roles } = useMe();
+  const [usualRole, setUsualRole] = useState<Role>(roles.includes('passenger') ? 'passenger' : 'driver');
   const [chosen, setChosen] = useState<{ role: Role; when: When }>();
   const bookings = {
     upcoming: useInfiniteQuery(myBookingsQuery('upcoming')),
@@ -29,8 +30,10 @@ export function useMyTrips(): MyTripsState {
   const toDrive = trips.upcoming.data?.pages.flatMap((page) => page.trips) ?? [];
   const requestCount = toDrive.reduce((sum, trip) => sum + trip.requestCount, 0);
   const hasRides = Boolean(bookings.upcoming.data?.pages[0]?.bookings.length);
-  const isDriving = !hasRides && (toDrive.length > 0 || !roles.includes('passenger'));
-  const { role, when } = chosen ?? { role: isDriving ? 'driver' : 'passenger', when: 'upcoming' };
+  // Until a tab is tapped, the side with something ahead shows, and it stays when its last trip is cancelled.
+  const busyRole = hasRides ? 'passenger' : toDrive.length > 0 ? 'driver' : usualRole;
+  if (busyRole !== usualRole) setUsualRole(busyRole);
+  const { role, when } = chosen ?? { role: busyRole, when: 'upcoming' };
   return {
     role,
     when,

@@ -24,11 +24,15 @@ export interface PaymentMethod {
   keepNewCard: () => void;
 }
 
-export function usePaymentMethod(): PaymentMethod {
+export function usePaymentMethod(onChange: () => void): PaymentMethod {
   const i18n = useI18n();
   const saved = useQuery(cardsQuery);
   const [typed, setTyped] = useState<{ card: CardDraft; keep: boolean }>();
-  const [pickedId, choose] = useState<string>();
+  const [pickedId, setPickedId] = useState<string>();
+  const choose = (id: string): void => {
+    setPickedId(id);
+    onChange();
+  };
   const cards = [...(typed ? [{ ...typed.card, id: NEW_CARD }] : []), ...(saved.data?.cards ?? [])];
   const chosenId = pickedId ?? cards[0]?.id ?? WALLET;
   const card = cards.find(({ id }) => id === chosenId);

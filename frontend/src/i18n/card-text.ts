@@ -6,7 +6,7 @@ import type { I18n } from './i18n';
 export function describeCard(card: CardDraft, { t }: I18n): { name: string; expiry: string } {
   const date = `${String(card.expiryMonth).padStart(2, '0')}/${String(card.expiryYear).slice(-2)}`;
   return {
-    name: `${t(`wallet.cards.brands.${card.brand}`)} •••• ${card.last4}`,
+    name: `${t(`wallet.cards.brands.${card.brand}`)} ••••\u00a0${card.last4}`,
     expiry: t('wallet.cards.expires', { date }),
   };
 }

@@ -20,7 +20,7 @@ export const cardEntrySchema = z
       .trim()
       .refine(
         (expiry) => validator.expirationDate(expiry).isValid,
-        because({ en: 'Give a date to come, as MM/YY.', fr: 'Indiquez une date à venir, MM/AA.' }),
+        because({ en: 'Enter a future date, as MM/YY.', fr: 'Indiquez une date à venir, MM/AA.' }),
       ),
     securityCode: digitsField,
   })
@@ -29,7 +29,7 @@ export const cardEntrySchema = z
       validator.cvv(securityCode, validator.number(number).card?.code.size ?? USUAL_CODE_SIZE).isValid,
     {
       path: ['securityCode'],
-      ...because({ en: 'Give its 3 digits, or 4 on an Amex.', fr: 'Indiquez ses 3 chiffres, ou 4 pour Amex.' }),
+      ...because({ en: 'Enter its 3 digits, or 4 on an Amex.', fr: 'Indiquez ses 3 chiffres, ou 4 pour Amex.' }),
     },
   )
   .transform(({ number, expiry, securityCode }) => {

@@ -39,6 +39,7 @@ export const booking = {
     ranOut: 'You have not been charged. Hold them again if they are still free.',
     holdAgain: 'Hold the seats again',
     seatTaken: 'Someone got there just before you. You have not been charged.',
+    alreadyBooked: 'You already have a booking on this trip',
     cannotBook: 'This ride can’t be booked',
     backToTrip: 'Back to the trip',
   },

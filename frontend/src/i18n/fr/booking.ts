@@ -40,6 +40,7 @@ export const booking: typeof english = {
     ranOut: 'Rien ne vous a été facturé. Retenez-les de nouveau si elles sont encore libres.',
     holdAgain: 'Retenir de nouveau',
     seatTaken: 'Quelqu’un l’a prise juste avant vous. Rien ne vous a été facturé.',
+    alreadyBooked: 'Vous avez déjà une réservation pour ce trajet',
     cannotBook: 'Impossible de réserver ce trajet',
     backToTrip: 'Retour au trajet',
   },

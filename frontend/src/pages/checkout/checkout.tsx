@@ -1,10 +1,8 @@
 // Checkout: the ride, how to pay, the promo and the final total, while the seats are held.
-import Armchair from 'lucide-react-native/icons/armchair';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
+import { Notice } from '@/components/notice';
 import { PriceBreakdown } from '@/components/price-breakdown';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -12,36 +10,28 @@ import { useCheckout } from '@/src/hooks/use-checkout';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
 import type { PageProps } from '@/src/router/routes';
-import type { ApiError } from '@/src/utils/api-error';
 import { CancellationTerms } from './components/cancellation-terms';
+import { DeadEnd } from './components/dead-end';
 import { HoldTimer } from './components/hold-timer';
 import { MethodPicker } from './components/method-picker';
 import { PayBar } from './components/pay-bar';
 import { PromoPicker } from './components/promo-picker';
 import { RideSummary } from './components/ride-summary';
 
-function DeadEnd({ refusal, tripId }: { refusal: ApiError; tripId: string }): ReactElement {
+/** A second booking is fine for a friend, but must never happen by accident. */
+function AlreadyBooked({ id }: { id: string }): ReactElement {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const isTaken = refusal.code === 'seat_unavailable';
   return (
-    <View role="alert" className="grow">
-      <EmptyState
-        icon={Armchair}
-        tone="orange"
-        title={isTaken ? refusal.message : t('booking.checkout.cannotBook')}
-        message={isTaken ? t('booking.checkout.seatTaken') : refusal.message}
-      >
-        {refusal.code === 'identity_required' ? (
-          <Button label={t('common.verifyIdentity')} onPress={() => navigation.replace('Identity')} />
-        ) : (
-          <Button
-            label={t('booking.checkout.backToTrip')}
-            onPress={() => navigation.popTo('TripDetail', { id: tripId }, { merge: true })}
-          />
-        )}
-      </EmptyState>
-    </View>
+    <Notice tone="blue" title={t('booking.checkout.alreadyBooked')}>
+      <Button
+        variant="outline"
+        size="small"
+        className="mt-1 self-start"
+        label={t('booking.confirmed.view')}
+        onPress={() => navigation.navigate('Booking', { id })}
+      />
+    </Notice>
   );
 }
 
@@ -58,12 +48,14 @@ export function CheckoutPage({ route }: PageProps<'Checkout'>): ReactElement {
     navigation.popToTop();
     navigation.navigate('BookingConfirmed', { id });
   });
-  const { quote, deadEnd, hold, isPaying, isUnsettled } = checkout;
+  const { quote, deadEnd, hold, isPaying, isUnsettled, earlierBookingId } = checkout;
+  const reminder = earlierBookingId !== undefined && <AlreadyBooked id={earlierBookingId} />;
 
   if (deadEnd) {
     return (
       <Screen title={t('booking.checkout.title')}>
-        <DeadEnd refusal={deadEnd} tripId={tripId} />
+        {reminder}
+        <DeadEnd refusal={deadEnd} tripId={tripId} hasBooked={earlierBookingId !== undefined} />
       </Screen>
     );
   }
@@ -73,6 +65,7 @@ export function CheckoutPage({ route }: PageProps<'Checkout'>): ReactElement {
       actions={hold && !isUnsettled && <HoldTimer expiresAt={hold.expiresAt} />}
       footer={quote.data && <PayBar checkout={checkout} totalCents={quote.data.totalCents} />}
     >
+      {reminder}
       <QueryState query={quote}>
         {(price) => (
           <>

@@ -4,12 +4,12 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { AmountRow } from '@/components/amount-row';
 import { EmptyState } from '@/components/empty-state';
 import { LoadMore } from '@/components/load-more';
-import { MenuGroup, MenuRow } from '@/components/menu';
+import { MenuGroup } from '@/components/menu';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { usePayments } from '@/src/hooks/use-wallet';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
@@ -19,16 +19,13 @@ function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   const navigation = useAppNavigation();
   const isRefund = payment.kind === 'refund';
   return (
-    <MenuRow
+    <AmountRow
       icon={isRefund ? Undo2 : CarFront}
       tone={isRefund ? 'green' : 'blue'}
       label={`${payment.pickup.city} → ${payment.dropoff.city}`}
-      hint={`${t(`wallet.history.${payment.kind}`)} · ${format.date(payment.at)}`}
-      trailing={
-        <Text variant="strong" tone={isRefund ? 'green' : 'ink'}>
-          {`${isRefund ? '+' : ''}${format.money(payment.amountCents)}`}
-        </Text>
-      }
+      amount={`${isRefund ? '+' : ''}${format.money(payment.amountCents)}`}
+      amountTone={isRefund ? 'green' : 'ink'}
+      details={[`${t(`wallet.history.${payment.kind}`)} · ${format.date(payment.at)}`]}
       onPress={() => navigation.navigate('Receipt', { id: payment.bookingId })}
     />
   );

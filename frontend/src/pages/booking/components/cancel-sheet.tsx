@@ -12,9 +12,9 @@ import { useI18n } from '@/src/i18n/i18n';
 import { ReasonSheet, type Opening } from './reason-sheet';
 
 /** Which of the three a cancellation is, for its labels. */
-export function nameCancellation({ role, status }: BookingDetail): 'drop' | 'withdraw' | 'cancel' {
+export function nameCancellation({ role, status, ending }: BookingDetail): 'drop' | 'withdraw' | 'cancel' {
   if (role === 'driver') return 'drop';
-  return status === 'requested' ? 'withdraw' : 'cancel';
+  return status === 'requested' || ending === 'withdrawn' ? 'withdraw' : 'cancel';
 }
 
 function Refund({ booking, terms }: { booking: BookingDetail; terms: Cancellation }): ReactElement {

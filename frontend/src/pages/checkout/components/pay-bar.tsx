@@ -46,7 +46,7 @@ export function PayBar({ checkout, totalCents }: { checkout: Checkout; totalCent
     <>
       {!isPaying && <Outcome checkout={checkout} hasRunOut={hasRunOut} />}
       {needsHold ? (
-        <Button label={t('booking.checkout.holdAgain')} onPress={checkout.holdAgain} />
+        <Button label={t(hasRunOut ? 'booking.checkout.holdAgain' : 'common.retry')} onPress={checkout.holdAgain} />
       ) : (
         <Button
           icon={Lock}

@@ -27,7 +27,7 @@ function PassengerRow({ booking }: { booking: BookingDetail }): ReactElement {
         <Avatar person={passenger} />
         <View className="flex-1 gap-1">
           <View className="flex-row justify-between gap-2">
-            <Text variant="strong" numberOfLines={1} className="shrink">
+            <Text variant="strong" className="shrink">
               {passenger.name}
             </Text>
             {earningCents > 0 && (

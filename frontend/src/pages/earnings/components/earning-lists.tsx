@@ -3,12 +3,12 @@ import type { Payout, TripEarning } from '@carpool/domain/contracts/earnings-con
 import CarFront from 'lucide-react-native/icons/car-front';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactElement } from 'react';
+import { AmountRow } from '@/components/amount-row';
 import { EmptyState } from '@/components/empty-state';
 import { LoadMore } from '@/components/load-more';
-import { MenuGroup, MenuRow } from '@/components/menu';
+import { MenuGroup } from '@/components/menu';
 import { QueryState } from '@/components/query-state';
 import { Tabs } from '@/components/tabs';
-import { Text } from '@/components/text';
 import type { EarningsState } from '@/src/hooks/use-earnings';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
@@ -20,17 +20,17 @@ const PAYOUT_TONES = { pending: 'amber', paid: 'green', failed: 'red' } as const
 function TripRow({ trip }: { trip: TripEarning }): ReactElement {
   const { t, format } = useI18n();
   const navigation = useAppNavigation();
-  const lines = [
+  const details = [
     `${format.date(trip.departAt)} · ${t('wallet.earnings.bookings', { count: trip.bookingCount })}`,
     trip.dueAt && t('wallet.earnings.dueOn', { time: format.dateTime(trip.dueAt) }),
     trip.heldCents > 0 && t('wallet.earnings.heldPart', { amount: format.money(trip.heldCents) }),
   ];
   return (
-    <MenuRow
+    <AmountRow
       icon={CarFront}
       label={`${trip.originPlace.city} → ${trip.destPlace.city}`}
-      hint={lines.filter(Boolean).join('\n')}
-      trailing={<Text variant="strong">{format.money(trip.earningCents)}</Text>}
+      amount={format.money(trip.earningCents)}
+      details={details}
       onPress={() => navigation.navigate('DriverTrip', { id: trip.tripId })}
     />
   );
@@ -39,16 +39,13 @@ function TripRow({ trip }: { trip: TripEarning }): ReactElement {
 function PayoutRow({ payout }: { payout: Payout }): ReactElement {
   const { t, format } = useI18n();
   return (
-    <MenuRow
+    <AmountRow
       icon={Landmark}
       tone={PAYOUT_TONES[payout.status]}
       label={t(`wallet.earnings.payoutStates.${payout.status}`)}
-      hint={[format.date(toPhoneTime(payout.at), 'full'), payout.reason].filter(Boolean).join('\n')}
-      trailing={
-        <Text variant="strong" tone={payout.status === 'failed' ? 'muted' : 'ink'}>
-          {format.money(payout.amountCents)}
-        </Text>
-      }
+      amount={format.money(payout.amountCents)}
+      amountTone={payout.status === 'failed' ? 'muted' : 'ink'}
+      details={[format.date(toPhoneTime(payout.at), 'full'), payout.reason]}
     />
   );
 }
