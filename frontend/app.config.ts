@@ -67,7 +67,8 @@ const config: ExpoConfig = {
       'expo-location',
       {
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // A foreground service follows the car behind other apps, with no need for "all the time".
+        isAndroidForegroundServiceEnabled: true,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },

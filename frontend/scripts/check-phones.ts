@@ -20,7 +20,6 @@ type Expectations = Record<string, string[]>;
 const ALWAYS: Expectations = {
   [MANIFEST]: [
     'maps-key',
-    'ACCESS_BACKGROUND_LOCATION',
     'FOREGROUND_SERVICE_LOCATION',
     'RECEIVE_BOOT_COMPLETED',
     'android:scheme="carpool"',

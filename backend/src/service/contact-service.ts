@@ -29,7 +29,7 @@ export async function removeContact(app: AppContext, userId: string, id: string)
 }
 
 /**
- * Writes to a traveller's contacts, in the traveller's language, and returns the ids of those written to.
+ * Writes to a traveller's contacts, in the traveller's language, and returns the ids of all of them.
  * A contact who is in the same car gets nothing, since even a link would show them an SOS.
  */
 export async function writeToContacts(
@@ -39,10 +39,9 @@ export async function writeToContacts(
   skippedIds: string[] = [],
 ): Promise<string[]> {
   const inCar = listCarMates(traveller).map(({ contact }) => contact);
-  const contacts = (await findContacts(db, traveller.user.id)).filter(
-    ({ id, phoneOrEmail }) => !skippedIds.includes(id) && !inCar.includes(phoneOrEmail),
-  );
-  for (const { phoneOrEmail } of contacts) {
+  const contacts = await findContacts(db, traveller.user.id);
+  for (const { id, phoneOrEmail } of contacts) {
+    if (skippedIds.includes(id) || inCar.includes(phoneOrEmail)) continue;
     await queueLetter(db, phoneOrEmail, traveller.user.language as Language, { ...letter, urgent: true });
   }
   return contacts.map(({ id }) => id);

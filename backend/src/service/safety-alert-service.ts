@@ -6,7 +6,7 @@ import { addMs, MINUTE_MS } from '@carpool/domain/utils/duration';
 import type { AppContext } from '../config/context';
 import { inTransaction, type Tx } from '../dao/database';
 import { findAlerts, insertAlert, markAlertsFine } from '../dao/safety-alert-dao';
-import { findOpenShare } from '../dao/share-dao';
+import { findOpenShare, markShareSent } from '../dao/share-dao';
 import { writeToContacts } from './contact-service';
 import { queueLetterToUser } from './delivery-service';
 import { locateTraveller, toAlert } from './live-view-service';
@@ -31,7 +31,12 @@ export async function raiseAlert(
   const [tripId, userId] = [traveller.trip.id, traveller.user.id];
   const alert = toAlert(await insertAlert(db, { ...facts, tripId, userId }));
   const share = await findOpenShare(db, tripId, userId);
-  await writeToContacts(db, traveller, writeContactAlert(traveller, alert, share && toShareUrl(app, share)));
+  const sentTo = await writeToContacts(
+    db,
+    traveller,
+    writeContactAlert(traveller, alert, share && toShareUrl(app, share)),
+  );
+  if (share) await markShareSent(db, share.id, sentTo);
   afterCommit(() => tellAgents(app, traveller, 'alert:new', alert));
   // After an SOS the sender's own phone stays silent too: a chime could give them away.
   if (facts.kind !== 'sos') {

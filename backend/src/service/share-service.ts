@@ -24,9 +24,9 @@ import {
 export const toShareUrl = (app: AppContext, { token }: shares.ShareRow): string => `${app.publicUrl()}/share/${token}`;
 
 export function toShare(app: AppContext, share: shares.ShareRow, { trip }: Traveller): LocationShare {
-  const { id, tripId, userId, token } = share;
+  const { id, tripId, userId, token, sentTo } = share;
   const [expiresAt, active] = [findClosingTime(trip).toISOString(), !share.revoked && isOpen(trip, app.clock.now())];
-  return { id, tripId, userId, token, url: toShareUrl(app, share), expiresAt, active };
+  return { id, tripId, userId, token, url: toShareUrl(app, share), expiresAt, active, sentTo };
 }
 
 /** The link's owner, for as long as the link works. */
@@ -50,8 +50,8 @@ export function shareTrip(app: AppContext, userId: string, tripId: string): Prom
       writeShareLetter(traveller, toShareUrl(app, share)),
       share.sentTo,
     );
-    await shares.markShareSent(db, share.id, [...share.sentTo, ...sentTo]);
-    return toShare(app, share, traveller);
+    await shares.markShareSent(db, share.id, sentTo);
+    return toShare(app, { ...share, sentTo }, traveller);
   });
 }
 

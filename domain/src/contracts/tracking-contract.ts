@@ -55,6 +55,8 @@ const shareSchema = z.object({
   /** An hour after the trip ends; until then, an hour after it would complete by itself. */
   expiresAt: z.string(),
   active: z.boolean(),
+  /** The trusted contacts that the user had when it was last sent. */
+  sentTo: z.array(z.uuid()),
 });
 export type LocationShare = z.infer<typeof shareSchema>;
 

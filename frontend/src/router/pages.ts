@@ -29,6 +29,10 @@ import { SupportPage } from '../pages/support/support';
 import { ThreadPage } from '../pages/thread/thread';
 
 // safety
+import { ContactsPage } from '../pages/contacts/contacts';
+import { LiveTripPage } from '../pages/live-trip/live-trip';
+import { ReviewPage } from '../pages/review/review';
+import { ReviewsPage } from '../pages/reviews/reviews';
 
 // account
 import { AddVehiclePage } from '../pages/add-vehicle/add-vehicle';
@@ -80,6 +84,10 @@ export const STACK_PAGES: { [Name in Exclude<keyof StackParams, 'Tabs'>]?: Compo
   Blocked: BlockedPage,
 
   // safety
+  Contacts: ContactsPage,
+  LiveTrip: LiveTripPage,
+  Review: ReviewPage,
+  Reviews: ReviewsPage,
 
   // account
   AddVehicle: AddVehiclePage,

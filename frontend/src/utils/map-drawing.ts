@@ -36,6 +36,15 @@ export function decodeRoute(polyline: string): LatLng[] {
   return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 }
 
+/** What to frame so as to keep a car in view, or undefined when its route's own frame does. */
+export function widenFor(polyline: string, car: LatLng | null): LatLng[] | undefined {
+  if (!car) return undefined;
+  const route = decodeRoute(polyline);
+  const isBeyond = (axis: keyof LatLng): boolean =>
+    route.every((point) => point[axis] < car[axis]) || route.every((point) => point[axis] > car[axis]);
+  return isBeyond('lat') || isBeyond('lng') ? [...route, car] : undefined;
+}
+
 /** The view of that size which holds all the positions. There must be at least one. */
 export function frameMap(positions: readonly LatLng[], width: number, height: number): MapFrame {
   const projection = geoMercator().fitExtent(

@@ -1,4 +1,125 @@
-// French texts of Live trip, contacts and reviews.
+// French texts of Live trip, the share page, contacts and reviews.
 import type { safety as english } from '../en/safety';
 
-export const safety: typeof english = {};
+export const safety: typeof english = {
+  live: {
+    title: 'Trajet en direct',
+    pastTitle: 'Trajet passé',
+    map: 'Carte du trajet %{from} – %{to}',
+    chat: 'Clavarder',
+    eta: 'Arrivée prévue',
+    justNow: 'Dernière position à l’instant',
+    age: 'Dernière position il y a %{age}',
+    trackKept: 'La carte montre le chemin suivi par la voiture.',
+    states: {
+      not_started: 'Pas commencé',
+      upstream: 'En route',
+      waiting: 'Commencé',
+      live: 'En direct',
+      no_signal: 'Aucun signal',
+      arrived: 'À destination',
+      completed: 'Terminé',
+      cancelled: 'Annulé',
+    },
+    unseen: {
+      not_started: 'La voiture apparaîtra quand le conducteur commencera le trajet.',
+      upstream: 'La voiture apparaîtra environ 30 minutes avant le point d’embarquement.',
+      under_way: 'En attente de la première position du conducteur.',
+      arrived: 'La voiture a atteint le point d’arrivée.',
+      completed: 'Ce trajet est terminé.',
+      cancelled: 'Ce trajet a été annulé.',
+    },
+  },
+  location: {
+    denied: 'Localisation non autorisée',
+    off: 'Localisation désactivée',
+    driver:
+      'Vos passagers ne voient pas la voiture et vous ne pouvez pas partager ce trajet. Activez la localisation pour cette application dans vos réglages.',
+    passenger:
+      'Pour partager ce trajet, activez la localisation pour cette application dans vos réglages. Votre réservation et le SOS fonctionnent toujours.',
+    openSettings: 'Ouvrir les réglages',
+    serviceTitle: 'Partage de votre position',
+    serviceBody: 'Il s’arrête de lui-même après le trajet.',
+  },
+  share: {
+    start: 'Partager avec mes contacts',
+    title: 'Contacts de confiance',
+    invite: 'Envoyez à %{names} un lien pour suivre ce trajet en direct.',
+    noContacts:
+      'Ajoutez une personne de confiance. Elle recevra votre lien et vos alertes de sécurité, sans application.',
+    active: 'Vous partagez ce trajet',
+    activeHint: 'Quiconque a le lien voit votre position et vos alertes jusqu’à 1 heure après la fin du trajet.',
+    sendAgain: 'Envoyer aux nouveaux contacts',
+    manage: 'Gérer les contacts',
+    copy: 'Copier le lien',
+    copied: 'Lien copié',
+    stop: 'Arrêter le partage',
+    stopped: 'Le lien ne fonctionne plus',
+  },
+  sos: {
+    open: 'Alerte de sécurité',
+    title: 'Avez-vous besoin d’aide?',
+    call: 'Appeler le 911',
+    callHint: 'En cas de danger, appelez d’abord. Un SOS n’avertit pas les services d’urgence.',
+    send: 'Envoyer un SOS',
+    sendHint:
+      'Vos contacts de confiance et notre soutien reçoivent votre position et un lien en direct. Personne d’autre dans la voiture n’est averti.',
+    failed: 'Votre SOS n’a pas été envoyé',
+  },
+  alerts: {
+    sos: { title: 'SOS envoyé', detail: 'Le soutien et, s’il y a lieu, vos contacts de confiance ont été avertis.' },
+    offroute: {
+      title: 'La voiture est hors itinéraire',
+      detail: 'À plus de 2 km de la route prévue depuis 3 minutes.',
+    },
+    stopped: { title: 'La voiture est à l’arrêt', detail: 'Elle n’a pas bougé depuis 20 minutes.' },
+    place: 'À %{time}, secteur %{near}.',
+    noPlace: 'Lieu inconnu.',
+    question: 'Tout va bien? Ouvrez le trajet pour répondre.',
+    fine: 'Tout va bien',
+    answered: 'Vous avez répondu « Tout va bien ».',
+  },
+  page: {
+    title: 'Trajet : %{name}',
+    otherLanguage: 'English',
+    loading: 'Chargement du trajet…',
+    offline: 'Aucune connexion. Nouvel essai…',
+    ended: 'Ce lien n’est plus actif',
+    endedHint: 'Le trajet est terminé, ou la personne a cessé de le partager. Demandez-lui un nouveau lien.',
+    sos: 'SOS : %{name} a besoin d’aide',
+    sosHint: 'Sans nouvelles de sa part, composez le 911.',
+    fine: '%{name} a répondu « Tout va bien ».',
+    position: 'Dernière position',
+    driver: 'Conducteur',
+    car: 'Voiture',
+    plate: 'Plaque',
+    footer: 'Cette page s’actualise d’elle-même. Le lien prend fin 1 heure après le trajet.',
+  },
+  contacts: {
+    intro:
+      'Ces personnes reçoivent un lien en direct quand vous partagez un trajet, ainsi que vos alertes de sécurité. Aucune application ni aucun compte requis.',
+    count: '%{count} sur %{max}',
+    full: 'Votre liste est complète. Retirez un contact pour en ajouter un autre.',
+    add: 'Ajouter le contact',
+    addTitle: 'Nouveau contact',
+    name: 'Nom',
+    phoneOrEmail: 'Téléphone ou courriel',
+    removeQuestion: 'Retirer %{name}?',
+    removeHint:
+      'Cette personne ne recevra plus de liens ni d’alertes. Un lien déjà reçu fonctionne jusqu’à l’arrêt du partage.',
+  },
+  review: {
+    title: 'Évaluer le trajet',
+    question: 'Comment s’est passé votre trajet avec %{name}?',
+    text: 'Votre avis (facultatif)',
+    textHint: 'Il paraîtra sur son profil, avec votre nom. Jusqu’à %{max} caractères.',
+    send: 'Envoyer l’avis',
+    thanks: 'Merci de votre avis',
+    closed: 'Rien à évaluer',
+    closedHint: 'Un trajet s’évalue une seule fois, dans les 14 jours suivant sa fin.',
+  },
+  reviews: {
+    all: 'Voir tous les avis',
+    noneHint: 'Conducteurs et passagers s’évaluent après chaque trajet.',
+  },
+};

@@ -1,13 +1,11 @@
 // Someone's public profile.
 import Flag from 'lucide-react-native/icons/flag';
-import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { ChipRow } from '@/components/chip';
-import { MenuGroup, MenuRow } from '@/components/menu';
 import { PreferenceBadges } from '@/components/preferences';
 import { QueryState } from '@/components/query-state';
 import { ReportSheet } from '@/components/report-sheet';
@@ -15,13 +13,12 @@ import { Screen } from '@/components/screen';
 import { usePublicProfile } from '@/src/hooks/use-account';
 import { useMe } from '@/src/hooks/use-me';
 import { useI18n } from '@/src/i18n/i18n';
-import { useAppNavigation } from '@/src/router/navigation';
 import type { PageProps } from '@/src/router/routes';
 import { ProfileHero } from '../profile/components/profile-hero';
+import { RecentReviews } from '../reviews/components/recent-reviews';
 
 export function PersonPage({ route }: PageProps<'Person'>): ReactElement {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
   const profile = usePublicProfile(route.params.id);
   const isSelf = useMe().id === route.params.id;
   const [isReporting, setReporting] = useState(false);
@@ -44,14 +41,7 @@ export function PersonPage({ route }: PageProps<'Person'>): ReactElement {
               </ChipRow>
               {person.prefs.length > 0 && <PreferenceBadges prefs={person.prefs} />}
             </Card>
-            <MenuGroup>
-              <MenuRow
-                icon={Star}
-                tone="amber"
-                label={t('account.profile.reviews')}
-                onPress={() => navigation.navigate('Reviews', { userId: person.id })}
-              />
-            </MenuGroup>
+            <RecentReviews userId={person.id} />
             <ReportSheet open={isReporting} person={person} onClose={() => setReporting(false)} />
           </>
         )}
