@@ -1,6 +1,6 @@
 // A driver's one message to all passengers. It goes into each thread through the outbox, so it works offline too.
 import { messageBodyField } from '@carpool/domain/contracts/chat-contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import * as z from 'zod';
 import { useChat } from '@/src/hooks/use-chat';
 import { useSchemaForm } from '@/src/hooks/use-schema-form';
@@ -27,10 +27,17 @@ export function BroadcastSheet({ open, threadIds, onClose }: BroadcastSheetProps
   const count = recipients.length;
   const form = useSchemaForm(broadcastSchema, { body: '' }, async ({ body }): Promise<void> => {
     await Promise.all(recipients.map((threadId) => chat.send(threadId, body)));
-    form.reset();
     onClose();
     showToast(t(chat.store.getState().connected ? 'chat.broadcast.done' : 'chat.willSend', { count }));
   });
+  // Closing the sheet keeps the text; only sending clears it.
+  const {
+    reset,
+    formState: { isSubmitSuccessful },
+  } = form;
+  useEffect(() => {
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
   return (
     <Sheet
       open={open}

@@ -22,20 +22,12 @@ interface Banner {
   title: string;
   body: string;
   action: { label: string; onClick: () => void };
-  /** Stays until it is dismissed, for a reader who is away. */
-  waits: boolean;
 }
 
-export function showBanner({ id, title, body, action, waits }: Banner): void {
+export function showBanner({ id, title, body, action }: Banner): void {
   const onClick = (): void => {
     toast.dismiss(id);
     action.onClick();
   };
-  toast(title, {
-    id,
-    description: body,
-    action: { ...action, onClick },
-    duration: waits ? Infinity : 6000,
-    closeButton: waits,
-  });
+  toast(title, { id, description: body, action: { ...action, onClick }, duration: 6000 });
 }

@@ -105,11 +105,12 @@ describe('threads', () => {
 });
 
 describe('SMS and e-mail', () => {
-  test('requests go out in one letter, and a decision in the passenger’s language', async () => {
+  test('requests go out to the driver, and a decision in the passenger’s language', async () => {
     const { driver, passenger, trip, bookingId, threadId } = await createPair(server);
     await passenger.call(updateMeContract, { language: 'fr' });
     await bookSeat(await server.createUser('Demo Friend'), trip, { seatNumbers: [2] });
     const letters = await readLetters(driver);
+    // The sweep's own timer may fall between the two requests.
     expect(letters.join()).toMatch(/Demo Passenger \(Montréal → Québec.*requested[^]*Demo Friend.*requested/);
     expect(await readLetters(passenger)).toEqual([]);
     await driver.call(acceptBookingContract, { id: bookingId });

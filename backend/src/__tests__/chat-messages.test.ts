@@ -171,6 +171,7 @@ test('support answers automatically once a conversation, and any agent can reply
   expect((await (await server.createUser()).attempt(listMessagesContract, where)).status).toBe(404);
 
   await provisionUser(server.app, agent.user.contact, { isAgent: false });
+  expect((await agent.attempt(listMessagesContract, where)).status).toBe(404);
   await asker.send(where.id, 'Not for a former agent');
   expect(await desk.heard('message:new')).toHaveLength(bodies.length);
 });

@@ -16,11 +16,10 @@ function openTarget(target: PushTarget): void {
 }
 
 function show(message: PushMessage): void {
-  const isInFront = AppState.currentState === 'active';
-  if (!isInFront && notificationTray) return void notificationTray.post(message);
+  if (AppState.currentState !== 'active' && notificationTray) return void notificationTray.post(message);
   const { title, body, target } = message;
   const action = { label: currentI18n().t('chat.open'), onClick: (): void => openTarget(target) };
-  showBanner({ id: target.id, title, body, action, waits: !isInFront });
+  showBanner({ id: target.id, title, body, action });
 }
 
 export function usePush(userId: string): void {

@@ -20,14 +20,6 @@ export const chat: typeof english = {
     pending: 'En attente : %{body}',
     refused: 'Non envoyé : %{body}',
   },
-  status: {
-    requested: 'Demandée',
-    confirmed: 'Confirmée',
-    declined: 'Refusée',
-    cancelled: 'Annulée',
-    completed: 'Terminée',
-    refunded: 'Remboursée',
-  },
   delivery: { pending: 'En attente', refused: 'Non envoyé', sent: 'Envoyé', read: 'Lu' },
   quick: {
     here: 'Je suis là',

@@ -8,7 +8,7 @@ import { openPage, renderApp, sandbox } from '@/jest/render-app';
 import { endSession } from '@/src/store/session-store';
 import { createPair, type Pair } from '../../../../backend/harness/chat-fixtures';
 
-jest.mock('@/src/api/realtime', () => require('@/jest/memory-link'));
+jest.mock('@/src/api/realtime', () => jest.requireActual('@/jest/memory-link'));
 
 let pair: Pair;
 beforeEach(async () => {

@@ -12,7 +12,7 @@ import { useChat, useChatState } from '@/src/hooks/use-chat';
 import { useToday } from '@/src/hooks/use-terms';
 import { useTimeline } from '@/src/hooks/use-thread';
 import { useI18n } from '@/src/i18n/i18n';
-import type { BubbleRow } from '@/src/utils/timeline';
+import type { BubbleRow, TimelineRow } from '@/src/utils/timeline';
 import { Bubble } from './bubble';
 import { MessageActions } from './message-actions';
 import { TimelineMarker } from './timeline-marker';
@@ -47,7 +47,7 @@ export function MessageList({ thread, onReport }: MessageListProps): ReactElemen
   const chat = useChat();
   const today = useToday();
   const { rows, hasEarlier } = useTimeline(thread);
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<TimelineRow>>(null);
   const [isScrolledAway, setScrolledAway] = useState(false);
   const [chosen, setChosen] = useState<BubbleRow>();
   // A failure leaves the button in place, which says enough.

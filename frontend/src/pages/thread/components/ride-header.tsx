@@ -1,5 +1,6 @@
 // Where and when to meet, pinned above the messages. A tap opens the booking, or the driver's trip.
 import type { Thread } from '@carpool/domain/contracts/chat-contract';
+import { isLive } from '@carpool/domain/rules/booking-rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -14,20 +15,19 @@ export function RideHeader({ thread: { ride, tripId } }: { thread: Thread }): Re
   const { t, format } = useI18n();
   const navigation = useAppNavigation();
   if (!ride || !tripId) return null;
-  const isLive = ride.status === 'requested' || ride.status === 'confirmed';
   const open = (): void =>
     ride.role === 'driver'
       ? navigation.navigate('DriverTrip', { id: tripId })
       : navigation.navigate('Booking', { id: ride.bookingId });
   return (
     <Tappable className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-2" onPress={open}>
-      <IconTile icon={MapPin} tone={isLive ? 'green' : 'grey'} size={36} round />
+      <IconTile icon={MapPin} tone={isLive(ride) ? 'green' : 'grey'} size={36} round />
       <View className="flex-1">
         <Text variant="label" numberOfLines={2}>
           {ride.pickup.label}
         </Text>
         <Text variant="caption" tone="muted">
-          {`${format.dateTime(ride.pickupAt)} · ${t(`chat.status.${ride.status}`)}`}
+          {`${format.dateTime(ride.pickupAt)} · ${t(`booking.status.${ride.status}`)}`}
         </Text>
       </View>
       <Icon icon={ChevronRight} tone="edge" size={18} />
