@@ -65,6 +65,7 @@ async function openLink(page: Page, link: string) {
   if (!link.endsWith('/support')) expect(page.url()).toContain(link.split('?')[0]);
   if (process.env.SCREENSHOTS_DIR) {
     const name = `${test.info().tags[0].slice(1)}${link.replace(/\/app|[\da-f-]{36}|\?.*/g, '').replace(/\/+/g, '-')}`;
+    await page.waitForLoadState('networkidle');
     await page.screenshot({ path: `${process.env.SCREENSHOTS_DIR}/${name}.png` });
   }
 }

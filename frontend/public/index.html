@@ -13,6 +13,8 @@
       }
       body {
         overflow: hidden;
+        /* react-native-web's own list, for the map's names and the time input. */
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         background: var(--page);
       }
       #root {

@@ -4,7 +4,8 @@ import { listDemoAccountsContract, readOutboxContract } from '@carpool/domain/co
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { endSession, keepSession } from '../store/session-store';
 import { call } from './client';
-import { queryOf, setCached } from './queries';
+import { queryClient, queryOf, setCached } from './queries';
+import { termsQuery } from './service-api';
 
 export const demoAccountsQuery = queryOf(listDemoAccountsContract, {});
 
@@ -12,8 +13,9 @@ export async function sendCode(contact: string): Promise<void> {
   await call(sendCodeContract, { contact });
 }
 
-/** Undefined on a phone: the sandbox shows its outbox to its own machine only. */
+/** Undefined in live mode, and on a phone: the sandbox shows its outbox to its own machine only. */
 export async function readSandboxCode(contact: string): Promise<string | undefined> {
+  if ((await queryClient.ensureQueryData(termsQuery)).mode !== 'sandbox') return undefined;
   const outbox = await call(readOutboxContract, { to: contact }).catch(() => undefined);
   return outbox?.messages.at(-1)?.body.match(/\b\d{6}\b/)?.[0];
 }

@@ -3,13 +3,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
 import { useColours } from '../hooks/use-colours';
 import { linking } from './linking';
 import { navigationRef } from './navigation';
 import { STACK_PAGES, TAB_PAGES } from './pages';
-import type { TabParams } from './routes';
-import { TAB_ICONS, TabBar } from './tab-bar';
+import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -17,8 +15,8 @@ const Stack = createStackNavigator();
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {Object.keys(TAB_ICONS).map((name) => (
-        <Tab.Screen key={name} name={name} component={(TAB_PAGES[name as keyof TabParams] ?? View) as ComponentType} />
+      {Object.entries(TAB_PAGES).map(([name, page]) => (
+        <Tab.Screen key={name} name={name} component={page as ComponentType} />
       ))}
     </Tab.Navigator>
   );
@@ -33,7 +31,8 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(STACK_PAGES).map(([name, page]) => (
-          <Stack.Screen key={name} name={name} component={page as ComponentType} />
+          // A link that lacks its parameters then gets the server's reason, not a crash.
+          <Stack.Screen key={name} name={name} component={page as ComponentType} initialParams={{}} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -16,7 +16,7 @@ import { useI18n } from '../i18n/i18n';
 import { cx } from '../utils/class-names';
 import type { TabParams } from './routes';
 
-export const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
+const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Search,
   Trips: Route,
   Publish: CirclePlus,

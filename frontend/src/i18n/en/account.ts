@@ -103,22 +103,10 @@ export const account = {
     strikes: { one: '%{count} strike', other: '%{count} strikes' },
     strikesHint: 'A driver gets one for cancelling a trip or dropping a confirmed passenger.',
     groups: { money: 'Money', travel: 'Travel and safety', app: 'App' },
-    pages: {
-      Rewards: 'Rewards',
-      Cards: 'Saved cards',
-      PaymentHistory: 'Payment history',
-      Earnings: 'Earnings',
-      Vehicles: 'Vehicles',
-      RouteAlerts: 'Route alerts',
-      Contacts: 'Trusted contacts',
-      Blocked: 'Blocked people',
-      Settings: 'Language and settings',
-      Help: 'Help and terms',
-      Support: 'Chat with support',
-    },
     signedInAs: 'Signed in as %{contact}',
   },
   vehicles: {
+    title: 'Vehicles',
     add: 'Add a vehicle',
     none: 'No vehicle yet',
     noneHint: 'Add your car to publish trips. Passengers use it to spot you.',
@@ -134,6 +122,7 @@ export const account = {
     removeHint: 'Trips that you have already published keep it.',
   },
   settings: {
+    title: 'Language and settings',
     language: 'Language',
     notices: 'Notifications',
     byEmail: 'Also by e-mail',
@@ -142,6 +131,8 @@ export const account = {
       'Requests, decisions, cancellations and unread messages, so that they reach you when the app is closed.',
   },
   help: {
+    title: 'Help and terms',
+    support: 'Chat with support',
     insurance: 'Travel insurance',
     noInsurance: 'This sandbox has no insurer set. In live use, the operator’s insurer and policy wording appear here.',
     price: {

@@ -55,14 +55,14 @@ export function HelpPage(): ReactElement {
   const terms = useTerms();
   const support = (
     <Button
-      label={t('account.profile.pages.Support')}
+      label={t('account.help.support')}
       variant="secondary"
       icon={Headset}
       onPress={() => navigation.navigate('Support')}
     />
   );
   return (
-    <Screen title={t('account.profile.pages.Help')} footer={support}>
+    <Screen title={t('account.help.title')} footer={support}>
       <Topic icon={Umbrella} tone="blue" title={t('account.help.insurance')}>
         <QueryState query={terms}>
           {({ insurance }) => (

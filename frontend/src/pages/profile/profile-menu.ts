@@ -15,27 +15,27 @@ export const PROFILE_MENU = [
   {
     group: 'money',
     rows: [
-      { page: 'Rewards', icon: Gift, tone: 'orange' },
-      { page: 'Cards', icon: CreditCard, tone: 'blue' },
-      { page: 'PaymentHistory', icon: ReceiptText, tone: 'purple' },
-      { page: 'Earnings', icon: Wallet, tone: 'green' },
+      { page: 'Rewards', title: 'wallet.rewards.title', icon: Gift, tone: 'orange' },
+      { page: 'Cards', title: 'wallet.cards.title', icon: CreditCard, tone: 'blue' },
+      { page: 'PaymentHistory', title: 'wallet.history.title', icon: ReceiptText, tone: 'purple' },
+      { page: 'Earnings', title: 'wallet.earnings.title', icon: Wallet, tone: 'green' },
     ],
   },
   {
     group: 'travel',
     rows: [
-      { page: 'Vehicles', icon: CarFront, tone: 'blue' },
-      { page: 'RouteAlerts', icon: BellRing, tone: 'amber' },
-      { page: 'Contacts', icon: HeartHandshake, tone: 'red' },
-      { page: 'Blocked', icon: Ban, tone: 'grey' },
+      { page: 'Vehicles', title: 'account.vehicles.title', icon: CarFront, tone: 'blue' },
+      { page: 'RouteAlerts', title: 'search.alerts.title', icon: BellRing, tone: 'amber' },
+      { page: 'Contacts', title: 'safety.share.title', icon: HeartHandshake, tone: 'red' },
+      { page: 'Blocked', title: 'chat.block.title', icon: Ban, tone: 'grey' },
     ],
   },
   {
     group: 'app',
     rows: [
-      { page: 'Settings', icon: Settings, tone: 'grey' },
-      { page: 'Help', icon: CircleQuestionMark, tone: 'purple' },
-      { page: 'Support', icon: Headset, tone: 'green' },
+      { page: 'Settings', title: 'account.settings.title', icon: Settings, tone: 'grey' },
+      { page: 'Help', title: 'account.help.title', icon: CircleQuestionMark, tone: 'purple' },
+      { page: 'Support', title: 'account.help.support', icon: Headset, tone: 'green' },
     ],
   },
 ] as const;

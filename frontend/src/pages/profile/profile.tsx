@@ -63,14 +63,8 @@ export function ProfilePage(): ReactElement {
       </MenuGroup>
       {PROFILE_MENU.map(({ group, rows }) => (
         <MenuGroup key={group} title={t(`account.profile.groups.${group}`)}>
-          {rows.map(({ page, icon, tone }) => (
-            <MenuRow
-              key={page}
-              icon={icon}
-              tone={tone}
-              label={t(`account.profile.pages.${page}`)}
-              onPress={() => navigation.navigate(page)}
-            />
+          {rows.map(({ page, title, icon, tone }) => (
+            <MenuRow key={page} icon={icon} tone={tone} label={t(title)} onPress={() => navigation.navigate(page)} />
           ))}
         </MenuGroup>
       ))}

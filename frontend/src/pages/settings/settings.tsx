@@ -17,7 +17,7 @@ export function SettingsPage(): ReactElement {
   const navigation = useAppNavigation();
   const notices = useOutsideNotices();
   return (
-    <Screen title={t('account.profile.pages.Settings')}>
+    <Screen title={t('account.settings.title')}>
       <Card title={t('account.settings.language')}>
         <RadioGroup label={t('account.settings.language')}>
           {LANGUAGES.map((option) => (

@@ -11,6 +11,7 @@ import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useRemoveVehicle, useVehicles } from '@/src/hooks/use-vehicles';
 import { useI18n } from '@/src/i18n/i18n';
+import { joinDetails } from '@/src/i18n/ride-text';
 import { useAppNavigation } from '@/src/router/navigation';
 
 export function VehiclesPage(): ReactElement {
@@ -20,7 +21,7 @@ export function VehiclesPage(): ReactElement {
   const remove = useRemoveVehicle();
   const add = { label: t('account.vehicles.add'), icon: Plus, onPress: () => navigation.navigate('AddVehicle') };
   return (
-    <Screen title={t('account.profile.pages.Vehicles')} onRefresh={query.refetch}>
+    <Screen title={t('account.vehicles.title')} onRefresh={query.refetch}>
       <QueryState query={query}>
         {({ vehicles }) =>
           vehicles.length === 0 ? (
@@ -38,7 +39,7 @@ export function VehiclesPage(): ReactElement {
                       icon={CarFront}
                       tone="blue"
                       label={name}
-                      hint={[vehicle.colour, vehicle.plate, t('common.seats', { count: vehicle.seats })].join(' · ')}
+                      hint={joinDetails([vehicle.colour, vehicle.plate, t('common.seats', { count: vehicle.seats })])}
                       trailing={
                         <IconButton
                           icon={Trash}

@@ -38,7 +38,7 @@ export function ProfileHero({ person, headingLevel, action }: ProfileHeroProps):
           <Avatar person={{ name: person.name, photoUrl: person.photoUrl }} size={68} />
         </View>
         <View className="flex-1 items-start gap-1.5">
-          <Text variant="title" tone="on-hero" headingLevel={headingLevel} numberOfLines={2} className="max-w-full">
+          <Text variant="title" tone="on-hero" headingLevel={headingLevel} className="max-w-full">
             {person.name}
           </Text>
           <View className="max-w-full flex-row items-center gap-1 rounded-full bg-black/20 px-2.5 py-1">
