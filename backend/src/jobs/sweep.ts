@@ -6,13 +6,14 @@ export interface Job {
   everyMs: number;
   /**
    * Does one batch of due work, claimed so that no other process does it too (`FOR UPDATE SKIP LOCKED`).
-   * Returns how many items it did, and is run again until that is 0.
+   * Returns how many items it did, and is run again until that is 0. A job whose work falls due as fast as users act
+   * takes only what was due by `startedAt`, so that it comes to an end.
    */
-  run(app: AppContext): Promise<number>;
+  run(app: AppContext, startedAt: Date): Promise<number>;
 }
 
-/** Jobs make work for each other; this many rounds is far more than any chain of them. */
-const MAX_ROUNDS = 20;
+/** Jobs make work for each other; this is longer than any chain of them. */
+const MAX_ROUNDS = 6;
 
 export class Sweep {
   private readonly running = new Map<Job, Promise<boolean>>();
@@ -54,9 +55,10 @@ export class Sweep {
   }
 
   private async drain(job: Job): Promise<boolean> {
+    const startedAt = this.app.clock.now();
     let didWork = false;
     try {
-      while (!this.isStopped && (await job.run(this.app)) > 0) {
+      while (!this.isStopped && (await job.run(this.app, startedAt)) > 0) {
         didWork = true;
         this.app.bus.emit('wrote');
       }

@@ -44,9 +44,8 @@ function toLetter(app: AppContext, notices: [Notice, ...Notice[]]): OutgoingMess
 }
 
 /** One letter for each person, whatever the number of threads and messages. */
-export function sendDueNotices(app: AppContext): Promise<number> {
+export function sendDueNotices(app: AppContext, now: Date): Promise<number> {
   return inTransaction(app, async ({ db }) => {
-    const now = app.clock.now();
     const threadIds = await lockDueThreads(db, now, BATCH_SIZE);
     if (threadIds.length === 0) return 0;
     const byContact = new Map<string, [Notice, ...Notice[]]>();
