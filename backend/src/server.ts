@@ -1,18 +1,21 @@
 // Starts the whole server: database, start-up steps, timers, sockets and HTTP.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { seedDemoData } from '../prisma/demo-data';
 import type { AppContext } from './config/context';
 import { StartupError, type Settings } from './config/settings';
 import { openApp, type OpenApp } from './open-app';
 import { openGateway } from './realtime/gateway';
 import { createHttpApp } from './router/http-app';
+import { requestsInFlight } from './router/route-handler';
 import { startTripFeed } from './service/trip-feed-service';
 
 /** Longer than a proxy's usual 60 s, so that it never reuses a connection that we are closing. */
 const KEEP_ALIVE_MS = 65_000;
 const DRAIN_MS = 10_000;
+const DRAIN_POLL_MS = 50;
 
 /** Run in this order before the server listens. */
 const STARTUP_STEPS: ((app: AppContext) => unknown)[] = [
@@ -20,6 +23,16 @@ const STARTUP_STEPS: ((app: AppContext) => unknown)[] = [
   openGateway,
   startTripFeed,
 ];
+
+/** Takes no new connections, and gives the requests in flight some time to finish. */
+async function drain(app: AppContext, server: Server): Promise<void> {
+  const closed = app.realtime.io.close();
+  const deadlineMs = Date.now() + DRAIN_MS;
+  do await sleep(DRAIN_POLL_MS);
+  while (requestsInFlight(app).count > 0 && Date.now() < deadlineMs);
+  server.closeAllConnections();
+  await closed;
+}
 
 async function listen(app: AppContext): Promise<void> {
   const { settings, realtime } = app;
@@ -29,14 +42,7 @@ async function listen(app: AppContext): Promise<void> {
     throw new StartupError(`Check PORT and HOST: ${error.message}`);
   });
   settings.PORT = (server.address() as AddressInfo).port;
-  app.onStop(async () => {
-    // Requests in flight finish; a connection is closed as soon as it falls idle.
-    const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
-    const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-    await realtime.io.close();
-    clearInterval(idleTimer);
-    clearTimeout(drainTimer);
-  });
+  app.onStop(() => drain(app, server));
 }
 
 export function serve(settings: Settings): Promise<OpenApp> {

@@ -1,7 +1,7 @@
 // Serves one row of a route table: access, rate limit, input, controller, reply.
 import { parseInput } from '@carpool/domain/utils/validation';
 import type { Request, RequestHandler } from 'express';
-import type { AppContext } from '../config/context';
+import { perApp, type AppContext } from '../config/context';
 import { JsonText } from '../controller/controller';
 import { readBody } from '../middleware/body-middleware';
 import { identifyCaller, requireLocalCaller } from '../middleware/caller-middleware';
@@ -28,10 +28,15 @@ async function admit(
   return viewer;
 }
 
+/** Requests being worked on. A caller that hangs up closes its connection, but its work goes on. */
+export const requestsInFlight = perApp(() => ({ count: 0 }));
+
 export function createRouteHandler(app: AppContext, route: Route): RequestHandler {
   const { contract, controller, cacheSec } = route;
   const isWrite = contract.method === 'POST';
+  const inFlight = requestsInFlight(app);
   return async (request, response) => {
+    inFlight.count += 1;
     const exchange = beginExchange(app, request, response, contract.path);
     try {
       const viewer = await admit(app, route, request);
@@ -52,6 +57,8 @@ export function createRouteHandler(app: AppContext, route: Route): RequestHandle
       sendData(exchange, json, cacheSec);
     } catch (error) {
       sendFailure(exchange, error);
+    } finally {
+      inFlight.count -= 1;
     }
   };
 }
