@@ -9,6 +9,7 @@ CREATE TABLE holds (
   passenger_id     uuid NOT NULL,
   pickup_place_id  text NOT NULL,
   dropoff_place_id text NOT NULL,
+  seat_numbers     integer[] NOT NULL,
   -- As the passenger saw it, in case the driver edits the trip.
   depart_at        timestamptz NOT NULL,
   expires_at       timestamptz NOT NULL,
@@ -94,9 +95,10 @@ CREATE INDEX trips_driver_past ON trips (driver_id, depart_at, id) WHERE status 
 CREATE INDEX trips_unfinished ON trips (arrive_at) WHERE status IN ('open', 'full', 'started');
 
 -- Guards what a person has across trips: their limits, promos, loyalty count and balance.
-CREATE FUNCTION lock_person(p_user uuid) RETURNS void LANGUAGE sql AS $$
-  SELECT pg_advisory_xact_lock(uuid_hash_extended(p_user, 0))
-$$;
+CREATE FUNCTION lock_person(p_user uuid) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(uuid_hash_extended(p_user, 0));
+END $$;
 
 -- Why a passenger can't take a seat with a driver, or null. The caller holds the passenger's lock, which blocking,
 -- suspending and deleting also take before they look for bookings to cancel.
@@ -138,11 +140,11 @@ BEGIN
 
   DELETE FROM seat_claims
   WHERE trip_id = p_trip AND (expires_at <= p_now OR (expires_at IS NOT NULL AND passenger_id = p_passenger));
-  INSERT INTO holds (id, trip_id, passenger_id, pickup_place_id, dropoff_place_id, depart_at, expires_at)
-  VALUES (p_id, p_trip, p_passenger, p_pickup, p_dropoff, v_trip.depart_at, p_expires)
+  INSERT INTO holds (id, trip_id, passenger_id, pickup_place_id, dropoff_place_id, seat_numbers, depart_at, expires_at)
+  VALUES (p_id, p_trip, p_passenger, p_pickup, p_dropoff, p_seats, v_trip.depart_at, p_expires)
   ON CONFLICT (passenger_id, trip_id) DO UPDATE SET
-    id = p_id, pickup_place_id = p_pickup, dropoff_place_id = p_dropoff, depart_at = v_trip.depart_at,
-    expires_at = p_expires, step_id = NULL;
+    id = p_id, pickup_place_id = p_pickup, dropoff_place_id = p_dropoff, seat_numbers = p_seats,
+    depart_at = v_trip.depart_at, expires_at = p_expires, step_id = NULL;
   INSERT INTO seat_claims (owner_id, seat, trip_id, passenger_id, leg, expires_at)
   SELECT p_id, unnest(p_seats), p_trip, p_passenger, p_leg, p_expires;
   RETURN 'ok';

@@ -6,6 +6,7 @@ model Hold {
   passengerId    String   @map("passenger_id") @db.Uuid
   pickupPlaceId  String   @map("pickup_place_id")
   dropoffPlaceId String   @map("dropoff_place_id")
+  seatNumbers    Int[]    @map("seat_numbers")
   departAt       DateTime @map("depart_at") @db.Timestamptz
   expiresAt      DateTime @map("expires_at") @db.Timestamptz
   stepId         String?  @map("step_id") @db.Uuid

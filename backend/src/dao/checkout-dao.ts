@@ -1,10 +1,11 @@
 // Holds, and the statements of a checkout. Each of the hot ones is a transaction in itself.
+import { WELCOME_BONUS } from '@carpool/domain/rules/promo-rules';
 import type { Leg } from '../matching/trip-leg';
 import { deleteClaims, type BookingRow } from './booking-dao';
 import { runPrepared, type Db, type Pool } from './database';
 import type { Posted } from './message-dao';
 import type { StepRow } from './payment-step-dao';
-import { toWallet, WALLET_SQL, type Wallet } from './promo-dao';
+import { toWallet, type Wallet } from './promo-dao';
 
 const EXPIRY_BATCH = 500;
 
@@ -62,27 +63,21 @@ export interface HeldSeats {
 const READ_HOLD = {
   name: 'read-hold',
   text: `SELECT trip_id AS "tripId", pickup_place_id AS "pickupId", dropoff_place_id AS "dropoffId",
-           depart_at AS "departAt", step_id IS NOT NULL AS "isPaying",
-           ARRAY(SELECT seat FROM seat_claims WHERE owner_id = $4 ORDER BY seat) AS "seatNumbers",
-           CASE WHEN $5 THEN (${WALLET_SQL}) END AS wallet
-         FROM holds WHERE id = $4 AND passenger_id = $1 AND expires_at > $2`,
+           depart_at AS "departAt", step_id IS NOT NULL AS "isPaying", seat_numbers AS "seatNumbers",
+           CASE WHEN $4 THEN read_wallet($2, $3, $5, $6) END AS wallet
+         FROM holds WHERE id = $1 AND passenger_id = $2 AND expires_at > $3`,
 };
 
-/** A hold that still has its seats, with the wallet that a choice of promo needs. */
+/** A hold that still stands, with the wallet that a choice of promo needs. */
 export async function readHold(
   pool: Pool,
   passengerId: string,
   { holdId, promoCode }: { holdId: string; promoCode?: string | null },
   now: Date,
 ): Promise<HeldSeats | null> {
-  const [hold] = await runPrepared<HeldSeats>(pool, READ_HOLD, [
-    passengerId,
-    now,
-    promoCode,
-    holdId,
-    promoCode !== null,
-  ]);
-  return hold?.seatNumbers.length ? { ...hold, wallet: hold.wallet && toWallet(hold.wallet) } : null;
+  const values = [holdId, passengerId, now, promoCode !== null, promoCode, WELCOME_BONUS.code];
+  const [hold] = await runPrepared<HeldSeats>(pool, READ_HOLD, values);
+  return hold ? { ...hold, wallet: hold.wallet && toWallet(hold.wallet) } : null;
 }
 
 const BEGIN_CHECKOUT = {

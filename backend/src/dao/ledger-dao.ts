@@ -7,7 +7,7 @@ import { toPage, type Page } from './paging';
 export type Posting = Entry & Omit<Prisma.LedgerEntryCreateManyInput, 'id'>;
 
 export interface MonthTotal {
-  month: string;
+  month: string | null;
   account: Account;
   cents: number;
 }
@@ -30,8 +30,11 @@ export async function insertPostings(db: Db, data: Posting[]): Promise<void> {
   if (data.length > 0) await db.ledgerEntry.createMany({ data });
 }
 
-export async function findMonthTotals(db: Db, driverId: string): Promise<MonthTotal[]> {
-  return (await db.ledgerTotal.findMany({ where: { driverId }, omit: { driverId: true } })) as MonthTotal[];
+/** Months before `firstMonth`, or all of them if it is left out, are summed under a month of null. */
+export function findMonthTotals(db: Db, driverId: string, firstMonth: string | null = null): Promise<MonthTotal[]> {
+  return db.$queryRaw`
+    SELECT CASE WHEN month >= ${firstMonth} THEN month END AS month, account, sum(cents)::int AS cents
+    FROM ledger_totals WHERE driver_id = ${driverId}::uuid GROUP BY 1, 2`;
 }
 
 export async function findPaymentPage(

@@ -10,37 +10,7 @@ export interface Wallet extends Standing {
   promos: PromoTerms[];
 }
 
-const MAX_OFFERS = 100;
-
-/** One person's wallet as JSON. $1 is the user or null, $2 the time, $3 a typed code or null. */
-export const WALLET_SQL = `
-  WITH person AS (
-    SELECT ARRAY(SELECT other.user_id FROM user_marks own JOIN user_marks other USING (hash) WHERE own.user_id = $1) AS ids
-  ), offered AS (
-    (SELECT * FROM promos WHERE listed AND coalesce(valid_until, 'infinity') > $2 AND coalesce(used_count < max_uses, true)
-     ORDER BY created_at DESC LIMIT ${MAX_OFFERS})
-    UNION SELECT * FROM promos WHERE owner_id = $1 AND used_count = 0
-    UNION SELECT * FROM promos WHERE code = $3 AND coalesce(owner_id = $1, owner_id IS NULL)
-  )
-  SELECT json_build_object(
-    'hasBooked', EXISTS (
-      SELECT FROM bookings WHERE passenger_id = ANY (ids)
-        AND (status IN ('requested', 'confirmed', 'completed') OR (status = 'cancelled' AND ending = 'late_cancellation'))
-    ),
-    'usedCodes', ARRAY(
-      SELECT code FROM promo_uses
-      WHERE user_id = ANY (ids) AND code = ANY (ARRAY(SELECT code FROM offered) || '${WELCOME_BONUS.code}'::text)
-    ),
-    'promos', ARRAY(
-      SELECT json_build_object(
-        'code', code, 'kind', kind, 'percentOff', percent_off, 'amountOffCents', amount_off_cents,
-        'validUntil', valid_until, 'maxUses', max_uses, 'usedCount', used_count,
-        'minSubtotalCents', min_subtotal_cents, 'fromCityId', from_city_id, 'toCityId', to_city_id
-      ) FROM offered
-    )
-  ) AS wallet FROM person`;
-
-const READ_WALLET = { name: 'read-wallet', text: WALLET_SQL };
+const READ_WALLET = { name: 'read-wallet', text: 'SELECT read_wallet($1, $2, $3, $4) AS wallet' };
 
 /** Revives the dates of a wallet that came as JSON, and adds the welcome bonus. */
 export function toWallet(json: Wallet): Wallet {
@@ -49,7 +19,7 @@ export function toWallet(json: Wallet): Wallet {
 }
 
 export async function readWallet(pool: Pool, userId: string | null, now: Date, code?: string | null): Promise<Wallet> {
-  const [row] = await runPrepared<{ wallet: Wallet }>(pool, READ_WALLET, [userId, now, code]);
+  const [row] = await runPrepared<{ wallet: Wallet }>(pool, READ_WALLET, [userId, now, code, WELCOME_BONUS.code]);
   return toWallet(row!.wallet);
 }
 

@@ -50,19 +50,22 @@ export async function listTripEarnings(
   return { trips, nextCursor };
 }
 
+function listChartMonths(now: Date): string[] {
+  return Array.from({ length: CHART_MONTHS }, (_month, index) =>
+    toMonth(new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + index + 1 - CHART_MONTHS)).toISOString()),
+  );
+}
+
 /** A payout only moves money between a driver's own accounts, so it adds nothing to its month. */
-function chartMonths(totals: MonthTotal[], now: Date): contracts.Earnings['months'] {
-  return Array.from({ length: CHART_MONTHS }, (_month, index) => {
-    const start = Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + index + 1 - CHART_MONTHS);
-    const month = toMonth(new Date(start).toISOString());
-    const { balanceCents, paidCents } = toDriverBalance(sumTotals(totals.filter((total) => total.month === month)));
-    return { month, earnedCents: balanceCents + paidCents };
-  });
+function sumEarnedCents(totals: MonthTotal[], month: string): number {
+  const { balanceCents, paidCents } = toDriverBalance(sumTotals(totals.filter((total) => total.month === month)));
+  return balanceCents + paidCents;
 }
 
 export async function getEarnings(app: AppContext, driverId: string, language: Language): Promise<contracts.Earnings> {
+  const months = listChartMonths(app.clock.now());
   const [totals, driver, payouts, trips] = await Promise.all([
-    findMonthTotals(app.db, driverId),
+    findMonthTotals(app.db, driverId, months[0]),
     findUser(app.db, driverId),
     listPayouts(app, driverId, FIRST_PAGE, language),
     listTripEarnings(app, driverId, FIRST_PAGE, language),
@@ -70,7 +73,7 @@ export async function getEarnings(app: AppContext, driverId: string, language: L
   return {
     ...toDriverBalance(sumTotals(totals)),
     hasPayoutAccount: Boolean(driver?.payoutAccountId),
-    months: chartMonths(totals, app.clock.now()),
+    months: months.map((month) => ({ month, earnedCents: sumEarnedCents(totals, month) })),
     payouts: payouts.payouts,
     nextPayoutsCursor: payouts.nextCursor,
     trips: trips.trips,
