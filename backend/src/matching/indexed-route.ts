@@ -45,16 +45,12 @@ export const getMinutesAt = (route: IndexedRoute, call: number): number => route
 /** The route's own stops and the meeting points within the detour budget. `kind` 'city' takes town centres instead. */
 export function listCalls(plan: Route, maxDetourMin: number, kind: 'meeting' | 'city' = 'meeting'): StoredCall[] {
   const along = findPointsAlong(plan, maxDetourMin, kind);
-  const calls = Array.from(along.places, (index, call): StoredCall => {
+  return Array.from(along.places, (index, call): StoredCall => {
     const place = PLACES[index]!;
     const detourMin = along.detourMin[call]!;
     const offRouteM = detourMin && Math.ceil(measureToTurnOffKm(place, along.turnOffs[call]!) * 1000);
     return [place.placeId, along.atM[call]!, along.atMin[call]!, detourMin, offRouteM];
   });
-  // A point that is reached from the very first or last metre still lies between the two ends.
-  const [originId, destId] = [plan.waypoints[0]!.placeId, plan.waypoints.at(-1)!.placeId];
-  const rankEnd = ([placeId]: StoredCall): number => Number(placeId === destId) - Number(placeId === originId);
-  return calls.sort((a, b) => rankEnd(a) - rankEnd(b));
 }
 
 function listCells(places: GeoPlace[]): Int32Array {

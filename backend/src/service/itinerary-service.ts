@@ -2,6 +2,7 @@
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
 import type { AppContext } from '../config/context';
 import type { Tx } from '../dao/database';
+import { recordBookingEvents } from '../dao/line-dao';
 import { readCalls, readPlan } from '../dao/route-dao';
 import { findTrip, updateBookingTimes, updateDriven, type TripBooking, type TripRow } from '../dao/trip-dao';
 import type { GeoPlace, Route } from '../geo/geo-types';
@@ -10,6 +11,8 @@ import { replanRoute } from '../geo/route-planner';
 import { getDetourMinAt, findCall, getPlaceAt, listAddedCalls, toIndexedRoute } from '../matching/indexed-route';
 import type { Schedule } from '../matching/indexed-trip';
 import { timeCall, timeDropoff } from '../matching/leg-measures';
+import { toZonedIso } from '../utils/zoned-time';
+import { announce } from './announce-service';
 import { tripFeedOf } from './trip-feed-service';
 
 const NOTICEABLE_MS = 5 * MINUTE_MS;
@@ -70,6 +73,13 @@ async function retimeBooking(
   const knownAt = booking.toldPickupAt ?? booking.promisedPickupAt;
   const isNews = knownAt > now && Math.abs(pickupAt.getTime() - knownAt.getTime()) > NOTICEABLE_MS;
   await updateBookingTimes(tx.db, booking.id, { pickupAt, dropoffAt, toldPickupAt: isNews ? pickupAt : undefined });
+  if (!isNews) return;
+  const { id: tripId, driverId } = trip;
+  const { id: bookingId, passengerId, status } = booking;
+  const details = { pickupAt: toZonedIso(pickupAt, place.timeZone) };
+  const event = { tripId, driverId, bookingId, passengerId, status, details, actorId: driverId };
+  const posted = await recordBookingEvents(tx.db, [{ code: 'pickup_moved', ...event }], now);
+  tx.afterCommit(() => announce(app, posted));
 }
 
 /** Call it with the trip locked, after a booking with an added stop became or stopped being confirmed. */
