@@ -40,7 +40,7 @@ export function Input({
           placeholderTextColor={colours.muted}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={cx(
-            'min-h-12 min-w-0 flex-1 text-[16px] text-ink web:outline-none',
+            'min-h-12 min-w-0 flex-1 text-[1rem] text-ink web:outline-none',
             props.multiline && 'min-h-24 py-3',
             inputClassName,
           )}

@@ -9,13 +9,14 @@ const STYLE = {
   color: 'var(--ink)',
   borderColor: 'var(--edge)',
   borderRadius: 16,
-  fontSize: 14,
+  fontSize: '0.875rem',
 };
 
 export function Toasts(): ReactElement {
   // Under the title bar, so that Back stays in reach.
   return (
     <Toaster
+      style={{ fontFamily: 'inherit' }}
       theme="system"
       position="top-center"
       offset={{ top: 64 }}
