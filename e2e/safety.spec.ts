@@ -4,7 +4,8 @@ import { gzipSync } from 'node:zlib';
 import { reviewBookingContract } from '@carpool/domain/contracts/review-contract';
 import { getLiveTripContract, shareTripContract } from '@carpool/domain/contracts/tracking-contract';
 import { confirmSeat, driveTrip } from '../backend/harness/booking-fixtures';
-import { findRoadPoint, startRide, stayAt } from '../backend/harness/tracking-fixtures';
+import { startRide } from '../backend/harness/ride-fixtures';
+import { findRoadPoint, stayAt } from '../backend/harness/tracking-fixtures';
 import { publishTrip } from '../backend/harness/trip-fixtures';
 import { expect, expectAccessible, test } from './fixtures';
 

@@ -9,7 +9,8 @@ import { SECOND_MS } from '@carpool/domain/utils/duration';
 import { Command, InvalidArgumentError } from 'commander';
 import { ApiClient, type UserClient } from '../harness/api-client';
 import { advanceTo, confirmSeat } from '../harness/booking-fixtures';
-import { findRoadPoint, passTime, publishImminentTrip } from '../harness/tracking-fixtures';
+import { publishImminentTrip } from '../harness/ride-fixtures';
+import { findRoadPoint, passTime } from '../harness/tracking-fixtures';
 import { readSettings } from '../src/config/settings';
 import { localUrl } from '../src/open-app';
 

@@ -13,7 +13,8 @@ import { postgresProgram } from '../harness/local-servers';
 import { Scene } from '../harness/samples/scene';
 import { createServerDatabase } from '../harness/scratch-database';
 import { startServer } from '../harness/server-process';
-import { addFriend, findRoadPoint, stayAt } from '../harness/tracking-fixtures';
+import { addFriend } from '../harness/ride-fixtures';
+import { findRoadPoint, stayAt } from '../harness/tracking-fixtures';
 import { publishTrip } from '../harness/trip-fixtures';
 import { assetPath } from '../src/config/paths';
 

@@ -10,7 +10,7 @@ import { publishTripContract, type Trip } from '@carpool/domain/contracts/trip-c
 import type { ApiClient, UserClient } from '../api-client';
 import { advanceTo, bookSeat } from '../booking-fixtures';
 import { connectAs } from '../socket-client';
-import { publishImminentTrip } from '../tracking-fixtures';
+import { publishImminentTrip } from '../ride-fixtures';
 import { draftTrip, findDateAhead, type TripRequest } from '../trip-fixtures';
 
 function once<Value>(make: () => Promise<Value>): () => Promise<Value> {

@@ -11,15 +11,8 @@ import type { UserClient } from '../../harness/api-client';
 import { advanceTo, confirmSeat } from '../../harness/booking-fixtures';
 import { connectAs, type SocketClient } from '../../harness/socket-client';
 import { startTestApp, type TestApp } from '../../harness/test-app';
-import {
-  addFriend,
-  findRoadPoint,
-  passTime,
-  publishImminentTrip,
-  startRide,
-  stayAt,
-  type StartedRide,
-} from '../../harness/tracking-fixtures';
+import { addFriend, publishImminentTrip, startRide, type StartedRide } from '../../harness/ride-fixtures';
+import { findRoadPoint, passTime, stayAt } from '../../harness/tracking-fixtures';
 import { requirePlace } from '../geo/place-catalogue';
 import { provisionUser } from '../service/user-service';
 

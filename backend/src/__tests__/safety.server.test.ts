@@ -9,7 +9,8 @@ import { advanceTo } from '../../harness/booking-fixtures';
 import { startRedis, type LocalServer } from '../../harness/local-servers';
 import { createServerDatabase, type ScratchDatabase } from '../../harness/scratch-database';
 import { startServer, type ServerProcess } from '../../harness/server-process';
-import { findRoadPoint, passTime, startRide, stayAt } from '../../harness/tracking-fixtures';
+import { startRide } from '../../harness/ride-fixtures';
+import { findRoadPoint, passTime, stayAt } from '../../harness/tracking-fixtures';
 
 let database: ScratchDatabase;
 let redis: LocalServer;

@@ -14,14 +14,8 @@ import { DAY_MS, MINUTE_MS } from '@carpool/domain/utils/duration';
 import { advanceTo, bookSeat, confirmSeat } from '../../harness/booking-fixtures';
 import { connectAs } from '../../harness/socket-client';
 import { startTestApp, type TestApp } from '../../harness/test-app';
-import {
-  addFriend,
-  findRoadPoint,
-  passTime,
-  publishImminentTrip,
-  startRide,
-  stayAt,
-} from '../../harness/tracking-fixtures';
+import { addFriend, publishImminentTrip, startRide } from '../../harness/ride-fixtures';
+import { findRoadPoint, passTime, stayAt } from '../../harness/tracking-fixtures';
 import { publishTrip } from '../../harness/trip-fixtures';
 import { decodePath, measureM } from '../geo/geometry';
 import { requirePlace } from '../geo/place-catalogue';

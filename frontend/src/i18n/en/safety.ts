@@ -70,7 +70,7 @@ export const safety = {
     stopped: { title: 'The car has stopped', detail: 'It has not moved for 20 minutes.' },
     place: 'At %{time}, near %{near}.',
     noPlace: 'Place unknown.',
-    question: 'Are you all right? Open the trip to answer.',
+    question: 'Are you all right?',
     fine: 'I’m fine',
     answered: 'You answered “I’m fine”.',
   },

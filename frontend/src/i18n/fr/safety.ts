@@ -75,7 +75,7 @@ export const safety: typeof english = {
     stopped: { title: 'La voiture est à l’arrêt', detail: 'Elle n’a pas bougé depuis 20 minutes.' },
     place: 'À %{time}, secteur %{near}.',
     noPlace: 'Lieu inconnu.',
-    question: 'Tout va bien? Ouvrez le trajet pour répondre.',
+    question: 'Est-ce que tout va bien?',
     fine: 'Tout va bien',
     answered: 'Vous avez répondu « Tout va bien ».',
   },

@@ -7,10 +7,11 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
 import { openPage, renderApp, sandbox } from '@/jest/render-app';
-import { findRoadPoint, startRide } from '../../../../backend/harness/tracking-fixtures';
+import { startRide } from '../../../../backend/harness/ride-fixtures';
 import * as client from '../../api/client';
 import { endSession } from '../../store/session-store';
 import { ApiError } from '../../utils/api-error';
+import { decodeRoute } from '../../utils/map-drawing';
 
 const location = jest.mocked(Location);
 const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0];
@@ -26,10 +27,13 @@ function setPermission(status: string, answer = status) {
 
 /** Hands the task one fix a second, as an iPhone does, and returns where the last one was. */
 async function reportFixes(trip, startMs: number, fromSec: number, toSec: number) {
-  const locate = (second: number) => findRoadPoint(trip, 0.3 + second / 10_000);
+  const { lat, lng } = decodeRoute(trip.polyline)[0];
+  const locate = (second: number) => ({ lat, lng: lng + second / 10_000 });
   const locations = Array.from({ length: toSec - fromSec + 1 }, (_fix, index) => {
-    const { lat, lng } = locate(fromSec + index);
-    return { coords: { latitude: lat, longitude: lng }, timestamp: startMs + (fromSec + index) * 1000 };
+    return {
+      coords: { latitude: lat, longitude: locate(fromSec + index).lng },
+      timestamp: startMs + (fromSec + index) * 1000,
+    };
   });
   await act(() => runTask({ data: { locations }, error: null }));
   return locate(toSec);
