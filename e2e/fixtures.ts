@@ -42,6 +42,8 @@ export const test = base.extend<{ openAs: OpenAs }, { sandbox: ServerProcess }>(
 });
 
 export async function expectAccessible(page: Page) {
+  // A sheet becomes a dialog only once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
   expect.soft(faults, page.url()).toEqual([]);
