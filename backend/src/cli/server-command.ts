@@ -10,6 +10,8 @@ function describeSandbox(settings: Settings): string {
   return [
     `\nThe sandbox is ready at ${url}\n`,
     `  App              ${url}/app`,
+    // A browser keeps one session for each host name.
+    `  A second person  ${url.replace('127.0.0.1', 'localhost')}/app`,
     `  Support console  ${url}/console`,
     ...(settings.DEMO_DATA ? ['\nDemo accounts (the sign-in screen shows the code):\n', ...accounts] : []),
     '',

@@ -26,11 +26,11 @@ const CODES_PER_CONTACT: RateRule[] = [
 const CODE_MESSAGES: Record<Language, (code: string) => { subject: string; body: string }> = {
   en: (code) => ({
     subject: 'Your sign-in code',
-    body: `${code} is your Long Distance Carpooling code. It works for ${CODE_LIFE_MIN} minutes. Never share it.`,
+    body: `${code} is your Carpool code. It works for ${CODE_LIFE_MIN} minutes. Never share it.`,
   }),
   fr: (code) => ({
     subject: 'Votre code de connexion',
-    body: `${code} est votre code Long Distance Carpooling. Il est valide ${CODE_LIFE_MIN} minutes. Ne le donnez à personne.`,
+    body: `${code} est votre code Carpool. Il est valide ${CODE_LIFE_MIN} minutes. Ne le donnez à personne.`,
   }),
 };
 
