@@ -8,6 +8,7 @@ import { openSocket } from '../socket-client';
 import { accountSamples } from './account-samples';
 import { bookingSamples } from './booking-samples';
 import { chatSamples } from './chat-samples';
+import { consoleSamples } from './console-samples';
 import { safetySamples } from './safety-samples';
 import type { Sample, SampleCall } from './sample';
 import { tripSamples } from './trip-samples';
@@ -19,6 +20,7 @@ const SAMPLES = [
   ...bookingSamples,
   ...chatSamples,
   ...safetySamples,
+  ...consoleSamples,
 ];
 
 export interface Outcome {

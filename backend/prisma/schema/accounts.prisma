@@ -58,6 +58,15 @@ model User {
   bookings       Booking[] @relation("passenger")
   drivenBookings Booking[] @relation("driver")
 
+  guestThreads   Thread[]       @relation("guest")
+  claimedThreads Thread[]       @relation("claimer")
+  reportsMade    Report[]       @relation("reporter")
+  reportsAgainst Report[]       @relation("subject")
+  agentEntries   AuditEntry[]   @relation("agent")
+  auditEntries   AuditEntry[]   @relation("concerned")
+  safetyAlerts   SafetyAlert[]
+  identityCheck  IdentityCheck?
+
   @@map("users")
 }
 
@@ -95,6 +104,8 @@ model IdentityCheck {
   sealedDocument Bytes    @map("sealed_document")
   sealedSelfie   Bytes    @map("sealed_selfie")
   consentedAt    DateTime @map("consented_at") @db.Timestamptz
+
+  user User @relation(fields: [userId], references: [id])
 
   @@map("identity_checks")
 }

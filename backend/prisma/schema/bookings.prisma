@@ -72,5 +72,7 @@ model Booking {
   entries   LedgerEntry[]
   reviews   Review[]
 
+  reports Report[]
+
   @@map("bookings")
 }

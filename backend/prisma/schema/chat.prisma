@@ -20,6 +20,9 @@ model Thread {
   claimedBy      String?   @map("claimed_by") @db.Uuid
   closed         Boolean   @default(true)
 
+  guest   User  @relation("guest", fields: [guestId], references: [id])
+  claimer User? @relation("claimer", fields: [claimedBy], references: [id])
+
   @@unique([guestId, tripId])
   @@map("threads")
 }
@@ -69,6 +72,10 @@ model Report {
   note       String   @default("")
   status     String   @default("open")
   createdAt  DateTime @map("created_at") @db.Timestamptz
+
+  reporter User     @relation("reporter", fields: [reporterId], references: [id])
+  subject  User     @relation("subject", fields: [subjectId], references: [id])
+  booking  Booking? @relation(fields: [bookingId], references: [id])
 
   @@unique([bookingId, kind])
   @@map("reports")

@@ -67,6 +67,12 @@ model SafetyAlert {
   lng    Float?
   fineAt DateTime? @map("fine_at") @db.Timestamptz
 
+  isSos     Boolean   @default(dbgenerated()) @map("is_sos")
+  handledAt DateTime? @map("handled_at") @db.Timestamptz
+
+  user User @relation(fields: [userId], references: [id])
+  trip Trip @relation(fields: [tripId], references: [id])
+
   @@map("safety_alerts")
 }
 

@@ -69,17 +69,20 @@ model Trip {
   track    TripTrack?
   shares   LocationShare[]
 
+  safetyAlerts SafetyAlert[]
+  auditEntries AuditEntry[]
+
   @@map("trips")
 }
 
 model RouteAlert {
-  id       String    @id @default(uuid()) @db.Uuid
-  userId   String    @map("user_id") @db.Uuid
-  fromId   String    @map("from_id")
-  toId     String    @map("to_id")
-  date     String
-  seats    Int
-  firedAt  DateTime? @map("fired_at") @db.Timestamptz
+  id      String    @id @default(uuid()) @db.Uuid
+  userId  String    @map("user_id") @db.Uuid
+  fromId  String    @map("from_id")
+  toId    String    @map("to_id")
+  date    String
+  seats   Int
+  firedAt DateTime? @map("fired_at") @db.Timestamptz
 
   @@unique([userId, fromId, toId, date])
   @@map("route_alerts")

@@ -36,3 +36,11 @@ export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => 
 export function toTimeCursor(at: Date, id: string): string {
   return `${at.toISOString()}_${id}`;
 }
+
+/** For lists that stay short, such as a queue or one person's bookings. The cursor counts the rows already read. */
+export async function readByOffset<Row>(
+  { limit, cursor = 0 }: { limit: number; cursor?: number },
+  read: (range: { skip: number; take: number }) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  return toPage(await read({ skip: cursor, take: limit + 1 }), limit, () => String(cursor + limit));
+}

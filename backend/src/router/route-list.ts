@@ -2,6 +2,7 @@
 import { accountRoutes } from './account-router';
 import { bookingRoutes } from './booking-router';
 import { chatRoutes } from './chat-router';
+import { consoleRoutes } from './console-router';
 import { installationRoutes } from './installation-router';
 import { moneyRoutes } from './money-router';
 import { placeRoutes } from './place-router';
@@ -19,4 +20,5 @@ export const ROUTES: Route[] = [
   ...moneyRoutes,
   ...accountRoutes,
   ...installationRoutes,
+  ...consoleRoutes,
 ];

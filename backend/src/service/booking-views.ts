@@ -64,7 +64,10 @@ export function toBooking(row: NewBooking & { threadId: string }, language: Lang
   };
 }
 
-function toTripSummary(trip: Omit<DetailedBooking['trip'], 'vehicle'>, language: Language): contract.TripSummary {
+export function toTripSummary(
+  trip: Omit<DetailedBooking['trip'], 'vehicle'>,
+  language: Language,
+): contract.TripSummary {
   const [origin, dest] = [requirePlace(trip.originId), requirePlace(trip.destId)];
   return {
     id: trip.id,

@@ -51,12 +51,13 @@ export async function submitIdentity(
   app: AppContext,
   userId: string,
   uploads: { document: Buffer; selfie: Buffer },
+  needsAgent = app.settings.mode === 'live',
 ): Promise<UserRow> {
   const document = await decodePicture(uploads.document, 'document');
   const selfie = await decodePicture(uploads.selfie, 'selfie');
   const fault = await findFault(document, selfie);
   const marks = [document, selfie].map(({ pixels }) => app.keys.hash(pixels)).sort();
-  const sealed = app.settings.mode === 'live' && {
+  const sealed = needsAgent && {
     sealedDocument: app.keys.seal(await toJpeg(document)),
     sealedSelfie: app.keys.seal(await toJpeg(selfie)),
   };

@@ -39,7 +39,7 @@ const tripActionSchema = z.enum(['start', 'complete', 'cancel']);
 export type TripAction = z.infer<typeof tripActionSchema>;
 
 /** A driver's earning is `booked` until the ride ends, `upcoming` for 24 h, then `due`; support may keep it `held`. */
-const earningStateSchema = z.enum(['booked', 'upcoming', 'held', 'due']);
+export const earningStateSchema = z.enum(['booked', 'upcoming', 'held', 'due']);
 export type EarningState = z.infer<typeof earningStateSchema>;
 
 export const priceSchema = z.object({
@@ -81,7 +81,7 @@ export const bookingSchema = priceSchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-const tripSummarySchema = tripSchema.pick({
+export const tripSummarySchema = tripSchema.pick({
   id: true,
   status: true,
   originPlace: true,

@@ -61,4 +61,6 @@ export interface ServerEvents {
   'alert:new': SafetyAlert;
   /** To agents, when that person has answered "I'm fine". */
   'alert:fine': SafetyAlert;
+  /** To agents, when one of them has changed something. */
+  'queues:changed': Record<string, never>;
 }

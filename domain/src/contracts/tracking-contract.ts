@@ -10,7 +10,7 @@ import { ROLES } from './user-contract';
 /** Over four hours without signal. */
 export const MAX_PINGS_PER_BATCH = 1000;
 
-const pingSchema = z.object({ lat: latField, lng: lngField, at: instantField });
+export const pingSchema = z.object({ lat: latField, lng: lngField, at: instantField });
 export type Ping = z.infer<typeof pingSchema>;
 export type LocationPing = Ping & { tripId: string };
 
