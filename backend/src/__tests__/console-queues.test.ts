@@ -9,10 +9,11 @@ import sharp from 'sharp';
 import type { UserClient } from '../../harness/api-client';
 import { readIntents } from '../../harness/booking-fixtures';
 import { queueCheck, writeToSupport } from '../../harness/console-fixtures';
+import { startRide } from '../../harness/ride-fixtures';
 import { createScene } from '../../harness/samples/scene';
 import { connectAs } from '../../harness/socket-client';
 import { createAgent, startTestApp, type TestApp } from '../../harness/test-app';
-import { findRoadPoint, startRide, stayAt } from '../../harness/tracking-fixtures';
+import { findRoadPoint, stayAt } from '../../harness/tracking-fixtures';
 import { provisionUser } from '../service/user-service';
 
 let server: TestApp;
