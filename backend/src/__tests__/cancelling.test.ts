@@ -6,6 +6,9 @@ import { getReceiptContract, listPaymentsContract } from '@carpool/domain/contra
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import type { UserClient } from '../../harness/api-client';
 import { advanceTo, bookSeat, chooseSeats, confirmSeat, readIntents } from '../../harness/booking-fixtures';
+import { findPointsAlong } from '../geo/meeting-points';
+import { PLACES, requirePlace } from '../geo/place-catalogue';
+import { planRoute } from '../geo/route-planner';
 import { cancelAllOfUser } from '../service/cancellation-service';
 import { refundByAgent } from '../service/support-money-service';
 import { useMoneyServer } from './money-setup';
@@ -101,6 +104,20 @@ describe('a passenger who cancels', () => {
     const newest = await ana.call(listPaymentsContract, { limit: 1 });
     const older = await ana.call(listPaymentsContract, { limit: 1, cursor: newest.nextCursor! });
     expect([newest.payments[0]?.kind, older.payments[0]?.kind, older.nextCursor]).toEqual(['refund', 'charge', null]);
+  });
+
+  it('late pays nothing if other pickups have moved theirs by more than 15 minutes', async () => {
+    const route = { originId: 'toronto-on', stopIds: ['kingston-on'], destId: 'montreal-qc' };
+    const { driver, ana, ben, trip } = await setUp({ ...route, seatsTotal: 7, maxDetourMin: 60 });
+    const { id, totalCents } = await confirmSeat(ana, driver, trip, { pickupId: 'kingston-on' });
+    await advanceTo(ana, trip.departAt, -HOUR);
+    const plan = planRoute([route.originId, ...route.stopIds, route.destId].map((placeId) => requirePlace(placeId)));
+    const { places, atM, detourMin } = findPointsAlong(plan, 60);
+    const far = [...places].find((_place, index) => detourMin[index]! > 15 && atM[index]! < plan.waypoints[1]!.atM);
+    expect((await ana.call(read, { id })).cancellation).toMatchObject({ kind: 'late', pickupMoved: false });
+    await confirmSeat(ben, driver, trip, { pickupId: PLACES[far!]!.placeId, seatNumbers: [2] });
+    expect((await ana.call(read, { id })).cancellation).toMatchObject({ kind: 'full', pickupMoved: true });
+    expect((await ana.call(cancel, { id })).refundedCents).toBe(totalCents);
   });
 
   it('can’t once their pickup time has passed, and gains nothing by blocking the driver', async () => {

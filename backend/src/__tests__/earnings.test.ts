@@ -1,6 +1,7 @@
 import * as booking from '@carpool/domain/contracts/booking-contract';
 import * as earnings from '@carpool/domain/contracts/earnings-contract';
 import { getRewardsContract } from '@carpool/domain/contracts/promo-contract';
+import { endSeriesContract } from '@carpool/domain/contracts/series-contract';
 import { getTripContract } from '@carpool/domain/contracts/trip-contract';
 import type { UserClient } from '../../harness/api-client';
 import { advanceTo, bookSeat, confirmSeat, driveTrip, readIntents } from '../../harness/booking-fixtures';
@@ -66,6 +67,16 @@ it('pays the subtotal, and a late cancellation’s share, 24 h after completion'
   expect(paid.months.filter((month) => month.earnedCents)).toEqual([
     { month: trip.departAt.slice(0, 7), earnedCents: 5000 },
   ]);
+});
+
+it('pays a late cancellation’s share even if the trip is then withdrawn with its series', async () => {
+  const [driver, ana] = [await server().createUser(), await server().createUser()];
+  const [trip] = await publishDaily(driver, 2, { seatPriceCents: 2000 });
+  await advanceTo(ana, trip!.departAt, -HOUR);
+  await ana.call(booking.cancelBookingContract, await confirmSeat(ana, driver, trip!));
+  await driver.call(endSeriesContract, { id: trip!.seriesId! });
+  await advanceTo(ana, trip!.arriveAt, 30 * HOUR);
+  expect((await readEarnings(driver)).dueCents).toBe(1000);
 });
 
 it('keeps earnings until an account works, and says why a payout failed', async () => {

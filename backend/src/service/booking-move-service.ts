@@ -1,7 +1,8 @@
 // The moves of a booking from one status to the next, each with its seats, promo, ledger entries and payment steps.
 import type { Ending } from '@carpool/domain/contracts/booking-contract';
 import type { BookingLineCode } from '@carpool/domain/contracts/chat-contract';
-import { findEndStatus, returnsPromo, settle } from '@carpool/domain/rules/cancellation-rules';
+import { findEarningsDue, findEndStatus, returnsPromo, settle } from '@carpool/domain/rules/cancellation-rules';
+import { findAutoCompleteTime } from '@carpool/domain/rules/driving-rules';
 import { postCharge, postSettlement } from '@carpool/domain/rules/ledger-rules';
 import { deleteClaims, updateBooking, type BookingRow } from '../dao/booking-dao';
 import { deletePromoUse } from '../dao/promo-dao';
@@ -46,7 +47,9 @@ async function settleConfirmed(change: TripChange, booking: BookingRow, ending: 
   const { db, at } = change;
   const settlement = settle(booking, ending, at);
   await postForBooking(db, booking, postSettlement(booking, booking.earningState!, settlement), at);
-  await updateBooking(db, booking, { earningCents: settlement.earningCents });
+  // The trip's end brings this date forward. It stands if the driver moves the trip or withdraws it with its series.
+  const earningDueAt = findEarningsDue(findAutoCompleteTime(change.trip));
+  await updateBooking(db, booking, { earningCents: settlement.earningCents, earningDueAt });
   if (booking.earningState === 'booked' || booking.earningCents === 0) await moveEarning(db, booking, 'upcoming', at);
   await oweRefund(change, booking, settlement.refundCents);
   change.reseated.push(booking);

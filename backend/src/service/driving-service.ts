@@ -3,8 +3,7 @@ import type { TripAction } from '@carpool/domain/contracts/booking-contract';
 import { tripObstructed } from '@carpool/domain/refusals/booking-refusals';
 import { notAllowed } from '@carpool/domain/refusals/common-refusals';
 import { findEarningsDue } from '@carpool/domain/rules/cancellation-rules';
-import { AUTO_COMPLETE_MS, UNFINISHED_STATUSES, findTripObstacle } from '@carpool/domain/rules/driving-rules';
-import { addMs } from '@carpool/domain/utils/duration';
+import { UNFINISHED_STATUSES, findAutoCompleteTime, findTripObstacle } from '@carpool/domain/rules/driving-rules';
 import type { AppContext } from '../config/context';
 import { deleteClaims, updateBooking, type BookingRow } from '../dao/booking-dao';
 import { completeUnbookedTrips, findOverdueTripIds, setTripStatus } from '../dao/driving-dao';
@@ -77,7 +76,7 @@ export async function completeOverdueTrips(app: AppContext): Promise<number> {
   const unbookedCount = await completeUnbookedTrips(app.db, now);
   const bookedCount = await runEachDue(app, await findOverdueTripIds(app.db, now), async (tripId) => {
     const steps = await changeTrip(app, tripId, async (change, live) => {
-      change.at = addMs(change.trip.arriveAt, AUTO_COMPLETE_MS);
+      change.at = findAutoCompleteTime(change.trip);
       if (UNFINISHED_STATUSES.includes(change.trip.status) && change.at <= now) await finishTrip(change, live, null);
     });
     await runSteps(app, steps);

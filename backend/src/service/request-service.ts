@@ -39,7 +39,8 @@ export async function acceptBooking(
   const booking = await getBooking(app, driverId, id, language);
   if (booking.status === 'requested') throw capturePending();
   if (booking.ending === 'capture_failed') throw captureFailed();
-  if (booking.ending === 'withdrawn' || booking.ending === 'expired') throw bookingObstructed(booking.status);
+  // Ended during the capture and never charged: as if the ending had come first.
+  if (booking.ending && booking.refundedCents === 0) throw bookingObstructed(booking.status);
   return booking;
 }
 
@@ -56,6 +57,7 @@ export async function expireRequests(app: AppContext): Promise<number> {
   return runEachDue(app, await findUnansweredKeys(app.db, app.clock.now()), async ({ id }) => {
     const steps = await changeBooking(app, id, async (change, booking) => {
       if (booking.status !== 'requested' || booking.acceptedAt) return;
+      change.at = booking.answerBy;
       await endBooking(change, booking, { ending: 'expired', actorId: null });
     });
     await runSteps(app, steps);

@@ -71,7 +71,7 @@ async function reviseFullness({ db, trip, at }: TripChange): Promise<void> {
 async function finishChange(app: AppContext, tx: Tx, change: TripChange): Promise<StepRow[]> {
   const { db, trip, events, reseated } = change;
   if (events.length > 0) {
-    const posted = await recordBookingEvents(db, events, app.clock.now());
+    const posted = await recordBookingEvents(db, events, change.at);
     tx.afterCommit(() => announce(app, posted));
   }
   if (reseated.length > 0 && (trip.status === 'open' || trip.status === 'full')) await reviseFullness(change);

@@ -27,7 +27,7 @@ const tripEarningSchema = z.object({
   earningCents: z.int(),
   /** The part of it that waits for support. */
   heldCents: z.int(),
-  /** When the rest falls due. Null once it has, or until the trip ends. */
+  /** When the rest falls due, at the latest. Null once it has. */
   dueAt: z.string().nullable(),
 });
 export type TripEarning = z.infer<typeof tripEarningSchema>;

@@ -22,6 +22,10 @@ export function findCompleteTime(trip: TripFacts): Date {
   return trip.pickupTimes.reduce((last, time) => (time > last ? time : last), trip.departAt);
 }
 
+export function findAutoCompleteTime(trip: { arriveAt: Date }): Date {
+  return addMs(trip.arriveAt, AUTO_COMPLETE_MS);
+}
+
 /** Why an action is refused. A status means that the trip already has that status. */
 export type TripObstacle = 'started' | 'completed' | 'cancelled' | 'start_too_early' | 'not_started' | 'pickup_ahead';
 
