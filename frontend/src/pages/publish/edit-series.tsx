@@ -22,7 +22,13 @@ export function EditSeriesPage({ route: { params } }: PageProps<'Series'>): Reac
     );
   }
   return (
-    <TripEditor purpose="series" title={title} initial={startFromSeries(series, today)} onSave={save}>
+    <TripEditor
+      purpose="series"
+      title={title}
+      initial={startFromSeries(series, today)}
+      isEnding={end.isPending}
+      onSave={save}
+    >
       <Notice tone="blue" message={t('publish.series.editHint')} />
       <Button
         label={t('publish.series.end')}

@@ -50,16 +50,26 @@ interface TripEditorProps {
   /** Stands under the route until it has both ends. */
   introduction?: ReactNode;
   onSave: SaveDraft;
+  /** What it edits is being removed, so leaving asks no question. */
+  isEnding?: boolean;
   /** Goes first. */
   children?: ReactNode;
 }
 
-export function TripEditor({ purpose, title, initial, introduction, onSave, children }: TripEditorProps): ReactElement {
+export function TripEditor({
+  purpose,
+  title,
+  initial,
+  introduction,
+  onSave,
+  isEnding,
+  children,
+}: TripEditorProps): ReactElement {
   const { t, format } = useI18n();
   const form = useTripForm(initial, onSave);
   const { draft, route, costSettings } = form;
   // The tab, which starts with no route, keeps its draft when it is left.
-  useDiscardGuard(initial.originId !== '' && form.isDirty && !form.isSubmitting);
+  useDiscardGuard(initial.originId !== '' && form.isDirty && !form.isSubmitting && !isEnding);
   const summary = joinDetails([
     !draft.repeat && format.date(draft.date),
     draft.time && format.time(draft.time),
