@@ -70,7 +70,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['backend/**', 'bench/**', 'e2e/**', 'scripts/**'],
+    files: ['backend/**', 'bench/**', 'e2e/**', 'scripts/**', 'frontend/scripts/**', 'frontend/app.config.ts'],
     rules: {
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',

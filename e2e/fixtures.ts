@@ -9,6 +9,7 @@ type OpenAs = (user: UserClient, path?: string, options?: BrowserContextOptions)
 
 export const test = base.extend<{ openAs: OpenAs }, { sandbox: ServerProcess }>({
   sandbox: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await startServer();
       await use(server);

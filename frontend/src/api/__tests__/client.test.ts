@@ -1,4 +1,5 @@
 // The API client against the real sandbox: refreshes and refusals.
+import http from 'node:http';
 import { signOutContract } from '@carpool/domain/contracts/auth-contract';
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { addVehicleContract } from '@carpool/domain/contracts/vehicle-contract';
@@ -16,7 +17,7 @@ async function signInWithStaleToken() {
 
 test('twenty requests refused at once share one refresh', async () => {
   const user = await signInWithStaleToken();
-  const sent = jest.spyOn(require('node:http'), 'request');
+  const sent = jest.spyOn(http, 'request');
 
   const replies = await Promise.all(Array.from({ length: 20 }, () => call(getMeContract, {})));
 

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
+import { getNetworkStateAsync } from 'expo-network';
 import { randomUUID } from 'node:crypto';
 import { openPage, renderApp, sandbox } from '@/jest/render-app';
 import { queryClient } from '../../api/queries';
@@ -99,7 +100,7 @@ test('a cold start with no network shows what was saved, and signing out erases 
   await waitFor(async () => expect(await readSaved()).toContain('Omar Saved'));
   screen.unmount();
   queryClient.clear();
-  jest.mocked(require('expo-network').getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
+  jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
   onlineManager.setOnline(false);
 
   await renderApp(user);
