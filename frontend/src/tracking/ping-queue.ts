@@ -34,7 +34,7 @@ interface Queue {
 }
 
 let loading: Promise<Queue> | undefined;
-let sending: Promise<void> | undefined;
+let sending = Promise.resolve();
 
 function load(): Promise<Queue> {
   return (loading ??= AsyncStorage.getItem(STORAGE_KEY).then((json) =>
@@ -62,10 +62,13 @@ async function drain(queue: Queue, outlet: Outlet): Promise<void> {
   }
 }
 
+/** Sends take turns, so that a slow one isn't doubled by the next position. */
 function send(queue: Queue): Promise<void> {
-  return (sending ??= Promise.all(queue.outlets.map((outlet) => drain(queue, outlet)))
-    .then(() => save(queue))
-    .finally(() => (sending = undefined)));
+  const run = async (): Promise<void> => {
+    await Promise.all(queue.outlets.map((outlet) => drain(queue, outlet)));
+    await save(queue);
+  };
+  return (sending = sending.then(run, run));
 }
 
 async function record(positions: TimedPosition[]): Promise<void> {

@@ -22,7 +22,10 @@ const expectTaskStarted = () => waitFor(() => expect(location.startLocationUpdat
 
 function setPermission(status: string, answer = status) {
   location.getForegroundPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
-  location.requestForegroundPermissionsAsync.mockResolvedValue({ status: answer, granted: answer === 'granted' });
+  location.requestForegroundPermissionsAsync.mockImplementation(() => {
+    setPermission(answer);
+    return location.getForegroundPermissionsAsync();
+  });
 }
 
 /** Hands the task one fix a second, as an iPhone does, and returns where the last one was. */
