@@ -33,7 +33,7 @@ export interface Timeline {
   hasEarlier: boolean;
 }
 
-export function useTimeline({ id, readSeq, otherReadSeq }: Thread): Timeline {
+export function useTimeline({ id, other, readSeq, otherReadSeq }: Thread): Timeline {
   const { userId } = useChat();
   const messages = useChatState((state) => state.messages[id]);
   const outbox = useChatState((state) => state.outbox);
@@ -41,9 +41,12 @@ export function useTimeline({ id, readSeq, otherReadSeq }: Thread): Timeline {
   const [firstUnreadSeq] = useState(
     () => messages?.find(({ seq, senderId }) => seq > readSeq && senderId !== userId)?.seq,
   );
+  const otherId = other?.id;
   const rows = useMemo(() => {
     const unsent = listUnsent({ outbox, messages: { [id]: messages } }, id);
-    return toTimeline(messages ?? [], unsent, { userId, otherReadSeq, firstUnreadSeq });
-  }, [id, messages, outbox, userId, otherReadSeq, firstUnreadSeq]);
+    // Agents share one side of a support thread.
+    const isOwn = (senderId: string | null): boolean => (otherId ? senderId !== otherId : senderId === userId);
+    return toTimeline(messages ?? [], unsent, { isOwn, otherReadSeq, firstUnreadSeq });
+  }, [id, messages, outbox, userId, otherId, otherReadSeq, firstUnreadSeq]);
   return { rows, hasEarlier: (messages?.[0]?.seq ?? 1) > 1 };
 }

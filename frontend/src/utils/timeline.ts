@@ -22,7 +22,8 @@ export interface BubbleRow {
 }
 
 interface Reader {
-  userId: string;
+  /** Who writes on the reader's side of the thread. */
+  isOwn: (senderId: string | null) => boolean;
   otherReadSeq: number;
   firstUnreadSeq: number | undefined;
 }
@@ -30,7 +31,7 @@ interface Reader {
 /** Newest first, for a list that grows upwards. */
 export function toTimeline(messages: Message[], unsent: Outgoing[], reader: Reader): TimelineRow[] {
   const rows: TimelineRow[] = [];
-  const latestOwn = messages.filter(({ kind, senderId }) => kind === 'text' && senderId === reader.userId).at(-1);
+  const latestOwn = messages.filter(({ kind, senderId }) => kind === 'text' && reader.isOwn(senderId)).at(-1);
   let day: string | undefined;
   for (const message of messages) {
     const { id, seq, body, senderId, clientId } = message;
@@ -39,7 +40,7 @@ export function toTimeline(messages: Message[], unsent: Outgoing[], reader: Read
     day = date;
     if (seq === reader.firstUnreadSeq) rows.push({ key: 'unread', kind: 'unread' });
     if (message.kind === 'system') rows.push({ key: id, kind: 'line', message });
-    else if (senderId !== reader.userId) rows.push({ key: id, kind: 'bubble', body, message, isLatestOwn: false });
+    else if (!reader.isOwn(senderId)) rows.push({ key: id, kind: 'bubble', body, message, isLatestOwn: false });
     else {
       const delivery = seq <= reader.otherReadSeq ? 'read' : 'sent';
       // Keyed as it was while pending, so that the bubble stays in place.

@@ -39,7 +39,7 @@ function TypingBubble({ threadId }: { threadId: string }): ReactElement {
 
 interface MessageListProps {
   thread: Thread;
-  onReport: (message: Message) => void;
+  onReport?: (message: Message) => void;
 }
 
 export function MessageList({ thread, onReport }: MessageListProps): ReactElement {
