@@ -16,7 +16,7 @@ const spacing = Object.fromEntries(
 );
 
 export default {
-  content: ['./components/**/*.{ts,tsx}', './src/**/*.{ts,tsx}'],
+  content: ['./components/**/*.{ts,tsx}', './src/**/*.{ts,tsx}', '!./src/console/**'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no typings
   presets: [require('nativewind/preset') as Config],
   theme: {

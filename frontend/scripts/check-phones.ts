@@ -12,6 +12,8 @@ const SETTINGS = {
   GOOGLE_MAPS_KEY: 'maps-key',
 };
 const CONFIG_FILES = ['app.config.ts', 'package.json', 'react-native.config.js', 'assets', 'config'];
+/** The console's own folder, with its texts, and its contracts and refusals in the domain. */
+const CONSOLE_SOURCE = /src\/(console\/|\w+\/console-)/;
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
 /** The texts that each generated file must hold. */
@@ -86,8 +88,12 @@ function checkBundles(): void {
       sources.some((source) => source.includes('src/pages/')),
       `${map} lists none of the app's pages`,
     );
+    assert(
+      sources.some((source) => source.includes('src/contracts/')),
+      `${map} lists none of the domain's contracts`,
+    );
     assert.deepEqual(
-      sources.filter((source) => /frontend\/src\/console\/|^\/src\/console\//.test(source)),
+      sources.filter((source) => CONSOLE_SOURCE.test(source)),
       [],
       `${map} holds console code`,
     );

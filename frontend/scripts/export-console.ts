@@ -7,7 +7,10 @@ import { FRONTEND } from './run-expo';
 
 const OUTPUT = path.join(FRONTEND, 'dist/console');
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
-const HEAD = '<link rel="stylesheet" href="/console/index.css" /><script defer src="/console/index.js"></script>';
+const HEAD = `
+  <link rel="icon" href="/app/favicon.ico" />
+  <link rel="stylesheet" href="/console/index.css" />
+  <script defer src="/console/index.js"></script>`;
 
 rmSync(OUTPUT, { recursive: true, force: true });
 

@@ -1,4 +1,5 @@
 // The support console's entry. Nothing outside this folder imports from it.
+import '../ports/browser-tab';
 import { AppRegistry } from 'react-native';
 import { Console } from './console';
 
