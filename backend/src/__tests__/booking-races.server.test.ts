@@ -1,4 +1,5 @@
 // Races between real requests, on PostgreSQL, over two server processes where the clock allows.
+import { setTimeout as sleep } from 'node:timers/promises';
 import * as booking from '@carpool/domain/contracts/booking-contract';
 import { createBookingContract as pay, holdSeatsContract } from '@carpool/domain/contracts/checkout-contract';
 import { getEarningsContract, setPayoutAccountContract } from '@carpool/domain/contracts/earnings-contract';
@@ -17,7 +18,6 @@ import { runCarpool } from '../../harness/carpool-command';
 import { createServerDatabase, type ScratchDatabase } from '../../harness/scratch-database';
 import { startServer, type ServerProcess } from '../../harness/server-process';
 import { publishDaily, publishTrip } from '../../harness/trip-fixtures';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 let database: ScratchDatabase;
 let first: ServerProcess;

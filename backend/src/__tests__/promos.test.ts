@@ -7,6 +7,7 @@ import {
   listOffersContract,
 } from '@carpool/domain/contracts/promo-contract';
 import type { Trip } from '@carpool/domain/contracts/trip-contract';
+import { deleteMeContract } from '@carpool/domain/contracts/user-contract';
 import type { UserClient } from '../../harness/api-client';
 import {
   advanceTo,
@@ -53,10 +54,20 @@ describe('the welcome bonus', () => {
     expect(await readWallet(ana)).toEqual([]);
   });
 
-  test.each(['contact', 'id_photo'])('is not given again to a new account with the same %s', async (kind) => {
+  it('is not given again after the account is deleted and made anew with the same contact', async () => {
+    const { driver, ana, trip } = await setUp();
+    await confirmSeat(ana, driver, trip, BEST);
+    await driveTrip(driver, trip);
+    await ana.call(deleteMeContract, { confirm: true });
+    const again = await server().createUser('Test User', ana.user.contact);
+    expect(again.id).not.toBe(ana.id);
+    expect(await readWallet(again)).toEqual([]);
+  });
+
+  it('is not given again to an account with the same ID photo', async () => {
     const { ana, ben, trip } = await setUp();
     await bookSeat(ana, trip, BEST);
-    const data = [ana, ben].map(({ id }) => ({ userId: id, kind, hash: `shared-${kind}` }));
+    const data = [ana, ben].map(({ id }) => ({ userId: id, kind: 'id_photo', hash: 'one photo' }));
     await server().app.db.userMark.createMany({ data });
     expect(await readWallet(ben)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import { queryPage, toPage, toTimeCursor, type Page, type Paging } from './pagin
 import { PERSON_COLUMNS } from './user-dao';
 
 export type BookingRow = Booking & BookingFacts & { ending: Ending | null };
-export type BookingChange = Partial<BookingRow>;
+type BookingChange = Partial<BookingRow>;
 export type BookingKey = Pick<BookingRow, 'id' | 'tripId' | 'passengerId' | 'driverId'>;
 
 const KEY = { id: true, tripId: true, passengerId: true, driverId: true } as const;

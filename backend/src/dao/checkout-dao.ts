@@ -28,7 +28,7 @@ const HOLD_SEATS = {
   text: 'SELECT hold_seats($1, $2, $3, $4, $5, $6, $7, int4range($8, $9), $10, $11, $12) AS outcome',
 };
 
-export interface NewHold {
+interface NewHold {
   id: string;
   passengerId: string;
   leg: Leg;
@@ -49,7 +49,7 @@ export async function insertHold(
   return (await runPrepared<Outcome>(pool, HOLD_SEATS, values))[0]!.outcome;
 }
 
-export interface HeldSeats {
+interface HeldSeats {
   tripId: string;
   pickupId: string;
   dropoffId: string;

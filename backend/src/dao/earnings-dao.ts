@@ -36,7 +36,7 @@ export async function markEarningsDue(db: Db, driverId: string, now: Date): Prom
   })) as BookingRow[];
 }
 
-export interface TripEarningRow {
+interface TripEarningRow {
   tripId: string;
   originId: string;
   destId: string;

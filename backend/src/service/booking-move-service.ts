@@ -56,7 +56,7 @@ async function settleConfirmed(change: TripChange, booking: BookingRow, ending: 
   return settlement.refundCents;
 }
 
-export interface Cause {
+interface Cause {
   ending: Ending;
   actorId: string | null;
   reason?: string;

@@ -4,7 +4,7 @@ import { findStrayTotals, sumBookings, sumPaidPayouts, type BookedMoney } from '
 import { findSteps } from '../dao/payment-step-dao';
 import type { IntentRecord } from '../ports/payments-port';
 
-export interface Reconciliation {
+interface Reconciliation {
   recordCount: number;
   /** Calls still owed to the processor. What they concern is left out of the comparison. */
   openStepCount: number;

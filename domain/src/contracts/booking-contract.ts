@@ -105,7 +105,7 @@ const cancellationSchema = z.object({
 });
 export type Cancellation = z.infer<typeof cancellationSchema>;
 
-export const bookingDetailSchema = bookingSchema.extend({
+const bookingDetailSchema = bookingSchema.extend({
   /** The viewer's side. */
   role: z.enum(ROLES),
   /** What the viewer may do now. */

@@ -6,7 +6,7 @@ import { idField, lineField, queryNumber } from './fields';
 import { placeSchema } from './place-contract';
 
 export const MAX_CARDS = 10;
-export const CARD_BRANDS = ['visa', 'mastercard', 'amex', 'other'] as const;
+const CARD_BRANDS = ['visa', 'mastercard', 'amex', 'other'] as const;
 export type CardBrand = (typeof CARD_BRANDS)[number];
 
 /** Why a processor says no. `DECLINE_WORDING` has the sentences. */

@@ -89,7 +89,7 @@ export const tooManyCards = (): Refusal =>
     fr: `Vous pouvez enregistrer au plus ${MAX_CARDS} cartes. Retirez-en une d’abord.`,
   });
 
-export interface PromoConditions {
+interface PromoConditions {
   minSubtotalCents: number;
   route?: { from: Text; to: Text };
 }

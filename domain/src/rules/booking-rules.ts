@@ -46,7 +46,7 @@ export function findAnswerDeadline(requestedAt: Date, pickupAt: Date): Date {
 }
 
 /** Reviews and no-show reports are open for the same time after a ride. */
-export function isOpenForFeedback(completedAt: Date, now: Date): boolean {
+function isOpenForFeedback(completedAt: Date, now: Date): boolean {
   return now <= addMs(completedAt, FEEDBACK_MS);
 }
 

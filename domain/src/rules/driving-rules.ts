@@ -7,7 +7,7 @@ export const START_EARLY_MS = HOUR_MS;
 export const AUTO_COMPLETE_MS = 6 * HOUR_MS;
 export const UNFINISHED_STATUSES: TripStatus[] = ['open', 'full', 'started'];
 
-export interface TripFacts {
+interface TripFacts {
   status: TripStatus;
   departAt: Date;
   /** The pickup times of its confirmed bookings. */

@@ -10,7 +10,7 @@ import type { Price } from './price-rules';
  */
 export type Account = 'processor' | 'passenger' | 'fees' | 'promotions' | 'support' | EarningState | 'sending' | 'paid';
 
-export type EntryKind = 'charge' | 'discount' | 'fee' | 'earning' | 'goodwill' | 'refund' | 'payout';
+type EntryKind = 'charge' | 'discount' | 'fee' | 'earning' | 'goodwill' | 'refund' | 'payout';
 
 export interface Entry {
   kind: EntryKind;
@@ -79,7 +79,7 @@ export function postPayout(stage: 'pending' | 'paid' | 'failed', cents: number):
 /** Each account's credits less its debits. */
 export type Totals = Partial<Record<Account, number>>;
 
-export interface DriverBalance {
+interface DriverBalance {
   balanceCents: number;
   upcomingCents: number;
   heldCents: number;

@@ -35,7 +35,7 @@ export function priceSeats(seatPriceCents: number, seats: number, offeredDiscoun
   return { subtotalCents, feeCents, discountCents, totalCents: subtotalCents + feeCents - discountCents };
 }
 
-export interface PriceRange {
+interface PriceRange {
   suggestedCents: number;
   minCents: number;
   maxCents: number;
@@ -77,7 +77,7 @@ export interface SharedTrip {
   seatPriceCents: number;
 }
 
-export interface CostShare {
+interface CostShare {
   fuelCents: number;
   /** Fuel and tolls. */
   costCents: number;
@@ -103,7 +103,7 @@ export function estimateCostShare(trip: SharedTrip, settings: CostSettings): Cos
   };
 }
 
-export interface ProfitWarning {
+interface ProfitWarning {
   limitCents: number;
   /** The highest seat price at which a full car stays within the limit. */
   highestSeatPriceCents: number;
