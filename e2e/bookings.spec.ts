@@ -25,6 +25,18 @@ test('check 7: a declined request is released, and the passenger sees it at once
   await expectAccessible(riding);
 });
 
+test('when the card fails on acceptance, both sides are told', async ({ sandbox, openAs }) => {
+  const { driver, passenger, trip } = await setUpRide(sandbox);
+  const { id } = await bookSeat(passenger, trip, { paymentToken: 'tok_capture_fails' });
+  const riding = await openAs(passenger, `/app/booking/${id}/confirmed`);
+  const driving = await openAs(driver, `/app/trip/${trip.id}/drive`);
+  await button(driving, 'Accept').click();
+
+  await expect(text(driving, 'The passenger’s payment did not go through')).toBeVisible();
+  await expect(button(driving, /Ana Roy.*Declined/)).toBeVisible();
+  await expect(text(riding, 'your payment did not go through. You were not charged.')).toBeVisible();
+});
+
 test('check 8: cancelling 48 hours ahead refunds everything', async ({ sandbox, openAs }) => {
   const { driver, passenger, trip } = await setUpRide(sandbox);
   await confirmSeat(passenger, driver, trip, { seatNumbers: [1, 2] });

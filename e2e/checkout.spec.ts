@@ -66,6 +66,9 @@ test('a returning passenger goes from the results to a paid request in three tap
 
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
   expect(await readIntents(passenger)).toHaveLength(1);
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Request sent' })).toBeHidden();
+  await expect(page).not.toHaveURL(/checkout/);
 });
 
 test('a typed code applies, and one that does not says exactly why', async ({ sandbox, openAs }) => {
@@ -155,6 +158,16 @@ test('after a lost reply, trying again finds the booking and charges once', asyn
 
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
   expect(await readIntents(passenger)).toMatchObject([{ authorisedCents: 1800 }]);
+});
+
+test('a double tap on a card whose bank is slow to answer authorises once', async ({ sandbox, openAs }) => {
+  const { passenger, trip } = await setUpRide(sandbox);
+  const page = await openAs(passenger, checkoutPath(trip));
+  await enterCard(page, '4000 0000 0000 0119');
+  await button(page, 'Pay $18.00').dblclick();
+
+  await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
+  expect(await readIntents(passenger)).toMatchObject([{ authorisedCents: 1800, released: false }]);
 });
 
 test('Pay with no connection says so, and never fires later', async ({ sandbox, openAs }) => {

@@ -1,7 +1,7 @@
 // Renders the whole app, as a phone would start it, against the tests' sandbox.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { API_URL } from '@/config/api-url';
 import { queryClient } from '@/src/api/queries';
 import { App } from '@/src/app';
@@ -26,6 +26,13 @@ export async function renderApp(user?: UserClient) {
 
 export const openPage = ((...target: never[]) =>
   act(() => navigationRef.navigate(...target))) as typeof navigationRef.navigate;
+
+/** Waits for it to be enabled. Of several, it presses the last, which is on the top page or sheet. */
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+
+export const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 afterEach(async () => {
   endSession();

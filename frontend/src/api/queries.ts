@@ -1,7 +1,7 @@
 // The cache of server data, keyed by contract: `[path, input]`.
 import type { Contract, ReplyOf, RequestOf } from '@carpool/domain/contracts/contract';
 import { DAY_MS } from '@carpool/domain/utils/duration';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import { onSignOut } from '../store/session-store';
 import { hasCode, isRefusal } from '../utils/api-error';
@@ -9,6 +9,9 @@ import { call } from './client';
 
 /** Under the 24 days that a timer can count. */
 export const CACHE_MAX_AGE_MS = 14 * DAY_MS;
+
+// By default screens hear of a write after a timer, which leaves a button open to the second half of a double tap.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

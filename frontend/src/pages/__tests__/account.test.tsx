@@ -3,11 +3,11 @@ import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { listVehiclesContract } from '@carpool/domain/contracts/vehicle-contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { getNetworkStateAsync } from 'expo-network';
 import { randomUUID } from 'node:crypto';
-import { openPage, renderApp, sandbox } from '@/jest/render-app';
+import { openPage, press, renderApp, sandbox, type } from '@/jest/render-app';
 import { queryClient } from '../../api/queries';
 import { currentSession } from '../../store/session-store';
 
@@ -16,9 +16,6 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const readSaved = async () => (await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')) ?? '';
 
 async function askForCode() {

@@ -2,16 +2,12 @@
 import { getBookingContract } from '@carpool/domain/contracts/booking-contract';
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { openPage, renderApp, sandbox } from '@/jest/render-app';
+import { openPage, press, renderApp, sandbox, type } from '@/jest/render-app';
 import { bookSeat, confirmSeat, readIntents } from '../../../../backend/harness/booking-fixtures';
 import { publishTrip } from '../../../../backend/harness/trip-fixtures';
 import { haptics } from '../../ports/haptics';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function setUpRide() {
   const [driver, passenger] = await Promise.all([sandbox.createUser('Luc Gagnon'), sandbox.createUser('Ana Roy')]);
