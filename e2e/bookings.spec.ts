@@ -74,9 +74,9 @@ test('a cancellation that turns late shows the new refund first, then its receip
   await expect.poll(() => readIntents(passenger)).toMatchObject([{ capturedCents: 4400, refundedCents: 2000 }]);
 
   await page.goto('/app/payments');
-  await expect(button(page, /Charge.*\$44\.00/)).toBeVisible();
+  await expect(button(page, /\$44\.00.*Charge/)).toBeVisible();
   await expectAccessible(page);
-  await button(page, /Refund.*\+\$20\.00/).click();
+  await button(page, /\+\$20\.00.*Refund/).click();
   await expect(amount(page, 'Paid after refunds, $24.00')).toBeVisible();
   await expect(text(page, 'The platform fee includes any sales tax.')).toBeVisible();
   await expectAccessible(page);
