@@ -2,6 +2,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { UserClient } from '../backend/harness/api-client';
+import { toStorageState } from '../backend/harness/browser-session';
 import { startServer, type ServerProcess } from '../backend/harness/server-process';
 
 /** Opens a path such as `/app/trips` in a browser of its own, signed in as that user. */
@@ -23,13 +24,8 @@ export const test = base.extend<{ openAs: OpenAs }, { sandbox: ServerProcess }>(
   openAs: async ({ browser, sandbox }, use) => {
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
-    await use(async ({ id, signedIn: { sessionToken, refreshToken } }, path = '/app/', options = {}) => {
-      const session = { userId: id, sessionToken, refreshToken, refreshKey: crypto.randomUUID() };
-      const stored = {
-        name: `${path.split('/')[1]}.session`,
-        value: JSON.stringify({ state: { session }, version: 0 }),
-      };
-      const storageState = { cookies: [], origins: [{ origin: sandbox.url, localStorage: [stored] }] };
+    await use(async (user, path = '/app/', options = {}) => {
+      const storageState = toStorageState(user, path.split('/')[1]);
       const context = await browser.newContext({ storageState, ...options });
       contexts.push(context);
       const page = await context.newPage();
