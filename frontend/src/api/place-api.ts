@@ -1,5 +1,4 @@
 // Places, and the roads between them.
-import type { ReplyOf } from '@carpool/domain/contracts/contract';
 import {
   getDirectionsContract,
   getPlaceContract,
@@ -7,16 +6,24 @@ import {
   toPositionId,
   type LatLng,
   type Place,
+  type RouteChoice,
 } from '@carpool/domain/contracts/place-contract';
 import { call } from './client';
-import { queryOf, setCached, type ContractQuery } from './queries';
+import { queryOf, setCached, TRANSIENT, type ContractQuery } from './queries';
 
 export const placeQuery = (placeId: string): ContractQuery<Place> => queryOf(getPlaceContract, { placeId });
 
 export const suggestionsQuery = (q: string): ContractQuery<Place[]> => queryOf(suggestPlacesContract, { q });
 
-export const directionsQuery = (places: string[]): ContractQuery<ReplyOf<typeof getDirectionsContract>> =>
-  queryOf(getDirectionsContract, { places });
+/** The best route first. */
+export function routesQuery(places: string[]): ContractQuery<RouteChoice[]> {
+  const { queryKey, queryFn } = queryOf(getDirectionsContract, { places });
+  return {
+    ...TRANSIENT,
+    queryKey,
+    queryFn: (context) => queryFn(context).then((best) => [best, ...best.alternatives]),
+  };
+}
 
 export const namePosition = (position: LatLng): Promise<Place> =>
   call(getPlaceContract, { placeId: toPositionId(position) });

@@ -6,16 +6,16 @@ import { priceOutOfRange } from '@carpool/domain/refusals/trip-refusals';
 import { prefillSeatPrice, type CostSettings } from '@carpool/domain/rules/price-rules';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { directionsQuery } from '../api/place-api';
-import { TRANSIENT } from '../api/queries';
+import { routesQuery } from '../api/place-api';
+import { queryClient } from '../api/queries';
 import { costSettingsQuery } from '../api/trip-api';
-import { useI18n } from '../i18n/i18n';
+import { useI18n, type I18n } from '../i18n/i18n';
 import { toRouteIds, tripFormSchema, type TripFormValues } from '../utils/trip-form';
 import { useSchemaForm } from './use-schema-form';
 import { useVehicles } from './use-vehicles';
 
 export type Draft = TripDraft & { repeat: Repeat | null };
-export type FormField = keyof TripFormValues;
+type FormField = keyof TripFormValues;
 
 export interface TripForm {
   /** What would be sent now. */
@@ -38,30 +38,50 @@ export interface TripForm {
   submit: () => void;
 }
 
-/** Fills in what the driver left to the route. A price of their own is never adjusted. */
-function toDraft(values: TripFormValues, route: RouteChoice | undefined, vehicle: Vehicle | undefined): Draft {
+const listPlaceIds = ({ originId, stopIds, destId }: TripFormValues): string[] => [originId, ...stopIds, destId];
+
+/** Fills in what the driver left to the route and the car. A price of their own is never adjusted. */
+function complete(
+  values: TripFormValues,
+  routes: RouteChoice[] = [],
+  vehicles: Vehicle[] = [],
+): Pick<TripForm, 'draft' | 'route' | 'vehicle'> {
+  const route = routes.find(({ via }) => via === values.via) ?? routes[0];
+  const vehicle = vehicles.find(({ id }) => id === values.vehicleId) ?? vehicles[0];
   const seatsTotal = Math.min(values.seatsTotal, vehicle?.seats ?? MAX_SEATS);
   const tollCents = values.tollCents ?? route?.tolls.reduce((sum, { cents }) => sum + cents, 0) ?? 0;
   const seatPriceCents = values.seatPriceCents ?? (route ? prefillSeatPrice(route, tollCents || 0, seatsTotal) : 0);
-  return { ...values, vehicleId: vehicle?.id ?? '', via: route?.via, seatsTotal, tollCents, seatPriceCents };
+  const draft = { ...values, vehicleId: vehicle?.id ?? '', via: route?.via, seatsTotal, tollCents, seatPriceCents };
+  return { draft, route, vehicle };
+}
+
+/** The faults that show at once, without waiting for a submit. */
+function listFaults(
+  { repeat, seatPriceCents }: Draft,
+  route: RouteChoice | undefined,
+  { t, language }: I18n,
+): TripForm['errors'] {
+  const faults: TripForm['errors'] = {};
+  if (repeat?.weekdays.length === 0) faults.repeat = t('publish.repeat.noDays');
+  if (route && (seatPriceCents < route.minCents || seatPriceCents > route.maxCents)) {
+    faults.seatPriceCents = priceOutOfRange(route.minCents, route.maxCents).text[language];
+  }
+  return faults;
 }
 
 export function useTripForm(initial: TripFormValues, save: (draft: Draft) => Promise<unknown>): TripForm {
-  const { t, language } = useI18n();
-  const form = useSchemaForm(tripFormSchema, initial, (): Promise<unknown> => save(draft));
-  const values = useWatch({ control: form.control }) as TripFormValues;
-  const placeIds = [values.originId, ...values.stopIds, values.destId];
-  const hasEnds = placeIds.every(Boolean);
-  const routes = useQuery({
-    ...directionsQuery(placeIds),
-    ...TRANSIENT,
-    enabled: hasEnds,
-    select: (best) => [best, ...best.alternatives],
-  });
+  const i18n = useI18n();
+  const { t } = i18n;
   const vehicles = useVehicles();
-  const route = routes.data?.find(({ via }) => via === values.via) ?? routes.data?.[0];
-  const vehicle = vehicles.data?.vehicles.find(({ id }) => id === values.vehicleId) ?? vehicles.data?.vehicles[0];
-  const draft = toDraft(values, route, vehicle);
+  const form = useSchemaForm(tripFormSchema, initial, async (submitted) => {
+    const choices = await queryClient.ensureQueryData(routesQuery(listPlaceIds(submitted)));
+    await save(complete(submitted, choices, vehicles.data?.vehicles).draft);
+  });
+  const values = useWatch({ control: form.control }) as TripFormValues;
+  const placeIds = listPlaceIds(values);
+  const hasEnds = placeIds.every(Boolean);
+  const routes = useQuery({ ...routesQuery(placeIds), enabled: hasEnds });
+  const { draft, route, vehicle } = complete(values, routes.data, vehicles.data?.vehicles);
 
   const change: TripForm['change'] = (changes) => {
     form.clearErrors();
@@ -71,11 +91,10 @@ export function useTripForm(initial: TripFormValues, save: (draft: Draft) => Pro
   };
 
   const faults = Object.entries(form.formState.errors).filter(([name]) => name !== 'root');
-  const errors: TripForm['errors'] = Object.fromEntries(faults.map(([name, { message }]) => [name, message]));
-  if (draft.repeat?.weekdays.length === 0) errors.repeat = t('publish.repeat.noDays');
-  if (route && (draft.seatPriceCents < route.minCents || draft.seatPriceCents > route.maxCents)) {
-    errors.seatPriceCents = priceOutOfRange(route.minCents, route.maxCents).text[language];
-  }
+  const errors: TripForm['errors'] = {
+    ...Object.fromEntries(faults.map(([name, { message }]) => [name, message])),
+    ...listFaults(draft, route, i18n),
+  };
   // The field at fault may have scrolled out of sight, so the bottom bar names it.
   const faulty = faults[0]?.[0] as FormField | undefined;
   const fault = faulty && t('publish.fault', { field: t(`publish.fields.${faulty}`), reason: errors[faulty] ?? '' });

@@ -4,6 +4,7 @@ import type { Ride } from '@carpool/domain/contracts/search-contract';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
 import { dateOf } from '../utils/calendar';
 
+import { nameShortly } from '../utils/place-names';
 import type { I18n } from './i18n';
 
 /** Closer than this, a meeting point is where the passenger asked for. */
@@ -13,14 +14,16 @@ const ON_TIME_MIN = 5;
 const offsetOf = (iso: string): string => iso.slice(-6);
 
 /** "3 km from you", or from the place that was searched for. */
-export function describeDistance(km: number, asked: Place | undefined, { t, format }: I18n): string | undefined {
-  if (!asked || km < SAME_SPOT_KM) return undefined;
-  const distance = format.distance(km);
+export function describeDistance(
+  { place, distanceKm }: Ride['pickup'],
+  asked: Place | undefined,
+  { t, format }: I18n,
+): string | undefined {
+  if (!asked || distanceKm < SAME_SPOT_KM) return undefined;
+  const distance = format.distance(distanceKm);
   if (asked.kind === 'position') return t('search.ride.fromYou', { distance });
-  return t(asked.kind === 'city' ? 'search.ride.fromCentre' : 'search.ride.fromPlace', {
-    distance,
-    place: asked.label,
-  });
+  if (asked.kind === 'city' && asked.city === place.city) return t('search.ride.fromCentre', { distance });
+  return t('search.ride.fromPlace', { distance, place: nameShortly(asked) });
 }
 
 /** Warns of an arrival on another day, or on another clock. */

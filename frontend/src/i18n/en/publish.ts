@@ -56,6 +56,7 @@ export const publish = {
   price: {
     suggested: 'Suggested: %{price}',
     basis: 'For %{distance}. You can set %{min} to %{max}.',
+    withTolls: 'Raised to share the tolls: %{price}.',
     range: 'From %{min} to %{max}.',
     withFee: 'Passengers see %{price}, fee included.',
   },

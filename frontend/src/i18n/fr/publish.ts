@@ -60,6 +60,7 @@ export const publish: typeof english = {
   price: {
     suggested: 'Prix suggéré : %{price}',
     basis: 'Pour %{distance}. Vous pouvez fixer de %{min} à %{max}.',
+    withTolls: 'Majoré pour partager les péages : %{price}.',
     range: 'De %{min} à %{max}.',
     withFee: 'Les passagers voient %{price}, frais inclus.',
   },

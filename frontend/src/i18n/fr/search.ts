@@ -77,7 +77,7 @@ export const search: typeof english = {
     priceParts: { one: '%{price} + %{fee} de frais', other: '%{count} × %{price} + %{fee} de frais' },
     fromYou: 'À %{distance} de vous',
     fromCentre: 'À %{distance} du centre',
-    fromPlace: 'À %{distance} du lieu cherché',
+    fromPlace: '%{place} est à %{distance}',
     localTime: 'Heure locale',
     onTime: 'À votre heure',
     after: '%{duration} après votre heure',

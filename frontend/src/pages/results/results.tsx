@@ -52,20 +52,22 @@ export function ResultsPage({ route: { params } }: PageProps<'Results'>): ReactE
       <DayStrip days={results.days} date={date} onChoose={showDay} />
       <FilterBar results={results} seats={journey.seats} />
       <View className="grow gap-3 px-4 pb-4">
+        {results.matches.data?.total !== 0 && (
+          <Tabs
+            variant="underline"
+            label={t('search.sortBy')}
+            options={SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
+            value={results.sort}
+            className="-mt-2"
+            onChange={results.setSort}
+          />
+        )}
         <QueryState query={results.matches}>
           {({ rides }) =>
             rides.length === 0 ? (
               <NoRides journey={journey} results={results} onChooseDay={showDay} />
             ) : (
               <>
-                <Tabs
-                  variant="underline"
-                  label={t('search.sortBy')}
-                  options={SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
-                  value={results.sort}
-                  className="-mt-2"
-                  onChange={results.setSort}
-                />
                 {rides.map((match) => (
                   <ResultCard key={match.trip.id} match={match} journey={journey} />
                 ))}

@@ -1,7 +1,7 @@
 // The car, its seats and their price, with the suggestion and the no-profit warning.
 import type { RouteChoice } from '@carpool/domain/contracts/place-contract';
 import { MAX_SEATS } from '@carpool/domain/contracts/vehicle-contract';
-import { checkNoProfit, priceSeats } from '@carpool/domain/rules/price-rules';
+import { checkNoProfit, prefillSeatPrice, priceSeats } from '@carpool/domain/rules/price-rules';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,6 +16,7 @@ import { MoneyInput } from '@/components/money-input';
 import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Stepper } from '@/components/stepper';
+import { Text } from '@/components/text';
 import type { TripForm } from '@/src/hooks/use-trip-form';
 import { useI18n } from '@/src/i18n/i18n';
 import { useAppNavigation } from '@/src/router/navigation';
@@ -85,6 +86,7 @@ export function OfferCard({ form, route }: OfferProps): ReactElement {
   const { draft, change, errors } = form;
   const paid = priceSeats(draft.seatPriceCents, 1).totalCents;
   const isPriced = !Number.isNaN(paid) && !errors.seatPriceCents;
+  const withTollsCents = prefillSeatPrice(route, draft.tollCents || 0, draft.seatsTotal);
   const range = { min: format.money(route.minCents), max: format.money(route.maxCents) };
   return (
     <Card title={t('publish.offer')}>
@@ -109,7 +111,11 @@ export function OfferCard({ form, route }: OfferProps): ReactElement {
         icon={Lightbulb}
         title={t('publish.price.suggested', { price: format.money(route.suggestedCents) })}
         message={t('publish.price.basis', { ...range, distance: format.distance(route.distanceKm) })}
-      />
+      >
+        {withTollsCents > route.suggestedCents && (
+          <Text variant="small">{t('publish.price.withTolls', { price: format.money(withTollsCents) })}</Text>
+        )}
+      </Notice>
       {isPriced && <NoProfitWarning form={form} route={route} />}
     </Card>
   );

@@ -45,8 +45,8 @@ interface DayStripProps {
 /** It shows as many days as fit, around the chosen one, so that a tap at either end brings more. */
 export function DayStrip({ days, date, onChoose }: DayStripProps): ReactElement {
   const { t } = useI18n();
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
   const count = Math.max(3, Math.floor(width / (DAY_WIDTH * fontScale)));
   const centred = days.findIndex((day) => day.date === date) - Math.floor((count - 1) / 2);
   const first = Math.max(0, Math.min(centred, days.length - count));

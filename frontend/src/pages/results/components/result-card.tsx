@@ -111,8 +111,8 @@ export function ResultCard({ match, journey }: { match: Match; journey: Journey 
   const navigation = useAppNavigation();
   const { trip, pickup, dropoff } = match;
   const { from, to, seats } = journey;
-  const pickupDetail = describeDistance(pickup.distanceKm, usePlace(from), i18n);
-  const dropoffDetail = describeDistance(dropoff.distanceKm, usePlace(to), i18n);
+  const pickupDetail = describeDistance(pickup, usePlace(from), i18n);
+  const dropoffDetail = describeDistance(dropoff, usePlace(to), i18n);
   const open = (): void =>
     navigation.navigate('TripDetail', { id: trip.id, from, to, pickupId: pickup.place.placeId, seats: String(seats) });
   return (

@@ -62,7 +62,7 @@ export function MeetingPoints({ trip, rides, choice, fromId }: MeetingPointsProp
             label={marker.label}
             hint={[
               joinDetails([format.time(pickup.at), pricesDiffer && format.money(totalCents)]),
-              describeDistance(pickup.distanceKm, from, i18n),
+              describeDistance(pickup, from, i18n),
             ]
               .filter(Boolean)
               .join('\n')}
