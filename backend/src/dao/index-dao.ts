@@ -67,8 +67,11 @@ export async function findOfferedTrips(pool: Pool, ids: string[]): Promise<Offer
   return (await pool.query<OfferedTrip>(OFFERED_TRIPS, [ids])).rows;
 }
 
+/** By departure, so that a day's trips end up side by side in memory. */
 export async function findOfferedTripIds(db: Db): Promise<string[]> {
-  const rows = await db.$queryRaw<{ id: string }[]>`SELECT id FROM trips WHERE status IN ('open', 'full')`;
+  const rows = await db.$queryRaw<
+    { id: string }[]
+  >`SELECT id FROM trips WHERE status IN ('open', 'full') ORDER BY depart_at`;
   return rows.map(({ id }) => id);
 }
 

@@ -1,34 +1,23 @@
 // Trips as their drivers publish and change them.
 import { LIVE_STATUSES } from '@carpool/domain/rules/booking-rules';
-import { Prisma, type Trip as TripColumns } from '../generated/client';
+import { Prisma, type Booking as TripBooking, type Trip as TripColumns } from '../generated/client';
 import type { Route } from '../geo/geo-types';
 import { lockKey, type Db } from './database';
 import { writePlan } from './route-dao';
 import { PERSON_COLUMNS } from './user-dao';
 
+const LIVE_OR_COMPLETED = { status: { in: [...LIVE_STATUSES, 'completed'] } };
 const WITH_DETAILS = {
   driver: { select: PERSON_COLUMNS },
   vehicle: true,
   route: true,
-  bookings: {
-    where: { status: { in: [...LIVE_STATUSES, 'completed'] } },
-    select: {
-      id: true,
-      passengerId: true,
-      status: true,
-      pickupPlaceId: true,
-      dropoffPlaceId: true,
-      pickupAt: true,
-      dropoffAt: true,
-      promisedPickupAt: true,
-      toldPickupAt: true,
-    },
-  },
+  bookings: { where: LIVE_OR_COMPLETED, select: { passengerId: true, status: true } },
 } satisfies Prisma.TripInclude;
 
 /** Its `bookings` are the requested, confirmed and completed ones. */
 export type TripRow = Prisma.TripGetPayload<{ include: typeof WITH_DETAILS }>;
-export type TripBooking = TripRow['bookings'][number];
+export type RoutedTrip = Prisma.TripGetPayload<{ include: { route: true } }>;
+export type { TripBooking };
 
 /** What a single trip and a series have in common. */
 export type Terms = Pick<
@@ -47,8 +36,16 @@ export function findTrips(db: Db, ids: string[]): Promise<TripRow[]> {
   return db.trip.findMany({ where: { id: { in: ids } }, include: WITH_DETAILS, orderBy: { departAt: 'asc' } });
 }
 
-export async function hasTrip(db: Db, id: string): Promise<boolean> {
-  return (await db.trip.count({ where: { id } })) > 0;
+export async function findDriverId(db: Db, tripId: string): Promise<string | undefined> {
+  return (await db.trip.findUnique({ where: { id: tripId }, select: { driverId: true } }))?.driverId;
+}
+
+/** For use in a transaction, whose one connection can't load several relations at once. */
+export async function findTripWithBookings(db: Db, id: string): Promise<[RoutedTrip, TripBooking[]]> {
+  return [
+    await db.trip.findUniqueOrThrow({ where: { id }, include: { route: true } }),
+    await db.booking.findMany({ where: { tripId: id, ...LIVE_OR_COMPLETED } }),
+  ];
 }
 
 /** Makes a driver's publishing and editing take turns, so that two requests can't both find the same hours free. */

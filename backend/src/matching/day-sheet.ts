@@ -12,81 +12,88 @@ export interface Candidate {
   lastDropoff: number;
 }
 
-/** The first and last call of each slot within some cells. It is reused, so that a search allocates nothing here. */
-class Passes {
-  slots = new Int32Array();
-  first = new Int32Array();
-  last = new Int32Array();
-  count = 0;
+/** The slots that call in one map cell: pairs of a slot and its first and last call there, packed in one word. */
+class Postings {
+  words = new Int32Array(8);
+  length = 0;
 
-  gather(postings: Map<number, number[]>, cells: number[], slotCount: number): void {
-    if (this.slots.length < slotCount) {
-      this.slots = new Int32Array(2 * slotCount);
-      this.first = new Int32Array(2 * slotCount);
-      this.last = new Int32Array(2 * slotCount);
+  push(slot: number, first: number, last: number): void {
+    if (this.length === this.words.length) {
+      const words = new Int32Array(2 * this.length);
+      words.set(this.words);
+      this.words = words;
     }
-    this.last.fill(-1, 0, slotCount);
-    this.count = 0;
-    for (const cell of cells) this.addAll(postings.get(cell) ?? []);
-  }
-
-  private addAll(triples: number[]): void {
-    const { slots, first, last } = this;
-    for (let at = 0; at < triples.length; at += 3) {
-      const slot = triples[at]!;
-      const isNew = last[slot]! < 0;
-      if (isNew) slots[this.count++] = slot;
-      first[slot] = isNew ? triples[at + 1]! : Math.min(first[slot]!, triples[at + 1]!);
-      last[slot] = Math.max(last[slot]!, triples[at + 2]!);
-    }
+    this.words[this.length++] = slot;
+    this.words[this.length++] = (first << 16) | last;
   }
 }
 
-const pickups = new Passes();
-const dropoffs = new Passes();
+const NO_POSTINGS = new Postings();
+const spanTables = [new Int32Array(), new Int32Array()];
+
+const NO_SPAN = 0x7fff << 16;
+const getFirst = (span: number): number => span >> 16;
+const getLast = (span: number): number => span & 0xffff;
+const join = (a: number, b: number): number =>
+  (Math.min(getFirst(a), getFirst(b)) << 16) | Math.max(getLast(a), getLast(b));
 
 /** Each trip has a numbered slot, and each map cell lists the slots that call in it, so other trips are never read. */
 export class DaySheet {
   tripCount = 0;
   private readonly trips: (IndexedTrip | null)[] = [];
   /** A slot outlives its trip, since a trip comes back on the same route whenever its seats change. */
-  private readonly freeSlotsByRoute = new Map<number, number[]>();
-  /** By cell: triples of a slot and its first and last call there. */
-  private readonly postings = new Map<number, number[]>();
+  private readonly freeSlots = new Map<string, number[]>();
+  private readonly postings = new Map<number, Postings>();
 
-  add(trip: IndexedTrip): void {
+  /** `firstCall` is the first that the trip can reach on this date. */
+  add(trip: IndexedTrip, firstCall: number): void {
     this.tripCount += 1;
-    this.trips[this.freeSlotsByRoute.get(trip.route.id)?.pop() ?? this.openSlot(trip.route.cells)] = trip;
+    const slot = this.freeSlots.get(`${trip.route.id} ${firstCall}`)?.pop();
+    this.trips[slot ?? this.openSlot(trip.route.cells, firstCall)] = trip;
   }
 
-  remove(trip: IndexedTrip): void {
+  remove(trip: IndexedTrip, firstCall: number): void {
     this.tripCount -= 1;
     const slot = this.trips.indexOf(trip);
+    const key = `${trip.route.id} ${firstCall}`;
     this.trips[slot] = null;
-    this.freeSlotsByRoute.set(trip.route.id, [...(this.freeSlotsByRoute.get(trip.route.id) ?? []), slot]);
+    this.freeSlots.set(key, [...(this.freeSlots.get(key) ?? []), slot]);
   }
 
   findCandidates(fromCells: number[], toCells: number[]): Candidate[] {
-    pickups.gather(this.postings, fromCells, this.trips.length);
-    dropoffs.gather(this.postings, toCells, this.trips.length);
+    const pickups = this.gatherSpans(fromCells, 0);
+    const dropoffs = this.gatherSpans(toCells, 1);
     const candidates: Candidate[] = [];
-    for (let at = 0; at < dropoffs.count; at += 1) {
-      const slot = dropoffs.slots[at]!;
-      const [firstPickup, lastPickup, lastDropoff] = [pickups.first[slot]!, pickups.last[slot]!, dropoffs.last[slot]!];
-      const trip = lastPickup >= 0 && firstPickup < lastDropoff && this.trips[slot];
+    for (let slot = 0; slot < this.trips.length; slot += 1) {
+      const firstPickup = getFirst(pickups[slot]!);
+      const lastDropoff = getLast(dropoffs[slot]!);
+      const trip = firstPickup < lastDropoff && this.trips[slot];
       if (!trip) continue;
-      const firstDropoff = dropoffs.first[slot]!;
+      const lastPickup = getLast(pickups[slot]!);
+      const firstDropoff = getFirst(dropoffs[slot]!);
       candidates.push({ trip, calls: trip.route.calls, firstPickup, lastPickup, firstDropoff, lastDropoff });
     }
     return candidates;
   }
 
-  private openSlot(cells: Int32Array): number {
+  /** By slot, the span of calls within some cells. The two ends of a search each reuse a table. */
+  private gatherSpans(cells: number[], end: 0 | 1): Int32Array {
+    if (spanTables[end]!.length < this.trips.length) spanTables[end] = new Int32Array(2 * this.trips.length);
+    const spans = spanTables[end]!.fill(NO_SPAN, 0, this.trips.length);
+    for (const cell of cells) {
+      const { words, length } = this.postings.get(cell) ?? NO_POSTINGS;
+      for (let at = 0; at < length; at += 2) spans[words[at]!] = join(spans[words[at]!]!, words[at + 1]!);
+    }
+    return spans;
+  }
+
+  private openSlot(cells: Int32Array, firstCall: number): number {
     const slot = this.trips.length;
     for (let at = 0; at < cells.length; at += 3) {
-      const triples = this.postings.get(cells[at]!);
-      if (triples) triples.push(slot, cells[at + 1]!, cells[at + 2]!);
-      else this.postings.set(cells[at]!, [slot, cells[at + 1]!, cells[at + 2]!]);
+      const cell = cells[at]!;
+      if (cells[at + 2]! < firstCall) continue;
+      if (!this.postings.has(cell)) this.postings.set(cell, new Postings());
+      this.postings.get(cell)!.push(slot, cells[at + 1]!, cells[at + 2]!);
     }
     return slot;
   }

@@ -52,8 +52,6 @@ export interface IndexedTrip
   detourLeftMin: number;
   liveCalls: readonly number[];
   claims: readonly Claim[];
-  /** Its fixed part of a search result, written on first use. */
-  json: string | null;
 }
 
 /** Most trips have no booking, so they share one empty list. */
@@ -81,6 +79,5 @@ export function toIndexedTrip(offered: OfferedTrip, route: IndexedRoute, driver:
     liveCalls: share(liveCalls),
     confirmedCalls: share(listAddedCalls(route, offered.addedPlaceIds)),
     claims: share(offered.claims),
-    json: null,
   };
 }

@@ -18,13 +18,24 @@ const pickByMask = <Item>(items: readonly Item[], mask: number): Item[] => items
 
 const SEAT_NUMBERS = Array.from({ length: MAX_SEATS }, (_, bit) => bit + 1);
 const SEAT_LISTS = Array.from({ length: 1 << MAX_SEATS }, (_, mask) => JSON.stringify(pickByMask(SEAT_NUMBERS, mask)));
-const placeJsons: Record<Language, (string | undefined)[]> = {
-  en: Array.from(PLACES, () => undefined),
-  fr: Array.from(PLACES, () => undefined),
-};
+const PREF_LISTS = Array.from({ length: 1 << PREFERENCES.length }, (_, mask) =>
+  JSON.stringify(pickByMask(PREFERENCES, mask)),
+);
+const CITIES = PLACES.map(({ city }) => toAsciiJson(city));
+const PLACE_JSONS = { en: listPlaceJsons('en'), fr: listPlaceJsons('fr') };
+
+/** A reply with no accented letter is turned into bytes by a plain copy. */
+export function toAsciiJson(value: unknown): string {
+  const escape = (letter: string): string => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return Buffer.from(JSON.stringify(value).replace(/[^ -~]/g, escape)).toString('latin1');
+}
+
+function listPlaceJsons(language: Language): string[] {
+  return PLACES.map((place) => toAsciiJson(toPlace(place, language)));
+}
 
 function writeEnd(place: GeoPlace, atMs: number, distanceHm: number, language: Language): string {
-  const placeJson = (placeJsons[language][place.index] ??= JSON.stringify(toPlace(place, language)));
+  const placeJson = PLACE_JSONS[language][place.index];
   return `{"place":${placeJson},"at":"${toZonedIso(atMs, place.timeZone)}","distanceKm":${distanceHm / 10}}`;
 }
 
@@ -37,17 +48,8 @@ function writeRideFields(ride: MeasuredRide, query: RideQuery, language: Languag
   return `"pickup":${pickupJson},"dropoff":${dropoffJson},"seatPriceCents":${ride.seatPriceCents},"totalCents":${ride.totalCents},"freeSeats":${freeSeats},"detourMin":${ride.detourMin}`;
 }
 
-function writeTrip(trip: IndexedTrip): string {
-  const { origin, dest } = trip.route;
-  // The closing brace is left off, since the driver's card changes on its own.
-  trip.json ??= JSON.stringify({
-    id: trip.id,
-    departAt: toZonedIso(trip.departMs, origin.timeZone),
-    originCity: origin.city,
-    destCity: dest.city,
-    prefs: pickByMask(PREFERENCES, trip.prefsMask),
-  }).slice(0, -1);
-  return `${trip.json},"driver":${trip.driver.cardJson}}`;
+function writeTrip({ id, route: { origin, dest }, departMs, prefsMask, driver }: IndexedTrip): string {
+  return `{"id":"${id}","departAt":"${toZonedIso(departMs, origin.timeZone)}","originCity":${CITIES[origin.index]},"destCity":${CITIES[dest.index]},"prefs":${PREF_LISTS[prefsMask]},"driver":${driver.cardJson}}`;
 }
 
 function writeMatch({ ride, score }: RankedRide, query: MatchQuery, language: Language): string {

@@ -22,13 +22,18 @@ class Shared<Key, Item extends { id: Key }> {
   }
 }
 
-/** Days since 1970 on which any pickup can fall, on any of the route's clocks and with the whole budget used. */
-function listDays({ route, departMs, maxDetourMin }: IndexedTrip): number[] {
-  const lastMs = departMs + (getMinutesAt(route, route.calls.length - 1) + maxDetourMin) * MINUTE_MS;
-  const toDays = (instantMs: number): number[] =>
-    route.timeZones.map((timeZone) => Math.floor(toLocalMinutes(instantMs, timeZone) / DAY_MIN));
-  const first = Math.min(...toDays(departMs));
-  return Array.from({ length: Math.max(...toDays(lastMs)) - first + 1 }, (_, offset) => first + offset);
+/** The days since 1970 on which a pickup can fall, each with the first call that can, on any of the route's clocks. */
+function listDays({ route, departMs, maxDetourMin }: IndexedTrip): [day: number, firstCall: number][] {
+  const toDays = (atMin: number): number[] =>
+    route.timeZones.map((zone) => Math.floor(toLocalMinutes(departMs + atMin * MINUTE_MS, zone) / DAY_MIN));
+  const findLatestDay = (call: number): number => Math.max(...toDays(getMinutesAt(route, call) + maxDetourMin));
+  const days: [number, number][] = [[Math.min(...toDays(0)), 0]];
+  const lastDay = findLatestDay(route.calls.length - 1);
+  for (let [day, call] = days[0]!; day < lastDay; days.push([day, call])) {
+    day += 1;
+    while (findLatestDay(call) < day) call += 1;
+  }
+  return days;
 }
 
 export class TripIndex {
@@ -52,9 +57,9 @@ export class TripIndex {
     this.trips.set(trip.id, trip);
     this.routes.count(trip.route, 1);
     this.drivers.count(trip.driver, 1);
-    for (const day of listDays(trip)) {
+    for (const [day, firstCall] of listDays(trip)) {
       if (!this.sheets.has(day)) this.sheets.set(day, new DaySheet());
-      this.sheets.get(day)!.add(trip);
+      this.sheets.get(day)!.add(trip, firstCall);
       this.changedDays.add(day);
     }
   }
@@ -65,9 +70,9 @@ export class TripIndex {
     this.trips.delete(id);
     this.routes.count(trip.route, -1);
     this.drivers.count(trip.driver, -1);
-    for (const day of listDays(trip)) {
+    for (const [day, firstCall] of listDays(trip)) {
       const sheet = this.sheets.get(day)!;
-      sheet.remove(trip);
+      sheet.remove(trip, firstCall);
       if (sheet.tripCount === 0) this.sheets.delete(day);
     }
   }

@@ -28,9 +28,7 @@ export function fillPage(index: TripIndex, query: MatchQuery, page: Page): Page 
 /** The ways to ride one trip, one for each pickup that is still ahead, best first. */
 export function listTripRides(trip: IndexedTrip, query: RideQuery): MeasuredRide[] {
   if (!isOfferedTo(trip, query)) return [];
-  const { calls } = trip.route;
-  const last = calls.length - 1;
-  return listMeetings({ trip, calls, firstPickup: 0, lastPickup: last, firstDropoff: 0, lastDropoff: last }, query)
+  return listMeetings(trip, query)
     .map((meeting) => measureRide(trip, meeting, query))
     .filter((ride) => isAhead(ride.pickupMs, query.nowMs));
 }

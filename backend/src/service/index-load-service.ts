@@ -5,6 +5,7 @@ import { findRouteCalls } from '../dao/route-dao';
 import type { PersonRow } from '../dao/user-dao';
 import { toIndexedRoute } from '../matching/indexed-route';
 import { toIndexedTrip, type IndexedDriver } from '../matching/indexed-trip';
+import { toAsciiJson } from '../matching/match-json';
 import type { TripIndex } from '../matching/trip-index';
 import { toPerson } from './user-views';
 
@@ -16,7 +17,7 @@ function* inBatches(ids: string[]): Generator<string[]> {
 }
 
 function toDriver(row: PersonRow): IndexedDriver {
-  return { id: row.id, cardJson: JSON.stringify(toPerson(row)) };
+  return { id: row.id, cardJson: toAsciiJson(toPerson(row)) };
 }
 
 /** Takes what the index already has, and loads the rest. */

@@ -4,7 +4,13 @@ import type { AppContext } from '../config/context';
 import type { Tx } from '../dao/database';
 import { recordBookingEvents } from '../dao/line-dao';
 import { readCalls, readPlan } from '../dao/route-dao';
-import { findTrip, updateBookingTimes, updateDriven, type TripBooking, type TripRow } from '../dao/trip-dao';
+import {
+  findTripWithBookings,
+  updateBookingTimes,
+  updateDriven,
+  type TripBooking,
+  type RoutedTrip,
+} from '../dao/trip-dao';
 import type { GeoPlace, Route } from '../geo/geo-types';
 import { requirePlace } from '../geo/place-catalogue';
 import { replanRoute } from '../geo/route-planner';
@@ -29,7 +35,7 @@ export interface Itinerary {
   plan: Route;
 }
 
-type Planned = Pick<TripRow, 'route' | 'departAt' | 'addedPlaceIds' | 'drivenPlan'>;
+type Planned = Pick<RoutedTrip, 'route' | 'departAt' | 'addedPlaceIds' | 'drivenPlan'>;
 
 function toSchedule(trip: Planned, addedPlaceIds: string[]): Schedule {
   const route = toIndexedRoute(trip.route.id, readCalls(trip.route));
@@ -59,7 +65,7 @@ export function toPublishedItinerary(trip: Planned): Itinerary {
 async function retimeBooking(
   app: AppContext,
   tx: Tx,
-  trip: TripRow,
+  trip: RoutedTrip,
   schedule: Schedule,
   booking: TripBooking,
 ): Promise<void> {
@@ -84,8 +90,8 @@ async function retimeBooking(
 
 /** Call it with the trip locked, after a booking with an added stop became or stopped being confirmed. */
 export async function reviseItinerary(app: AppContext, tx: Tx, tripId: string): Promise<void> {
-  const trip = (await findTrip(tx.db, tripId))!;
-  const confirmed = trip.bookings.filter(({ status }) => status !== 'requested');
+  const [trip, bookings] = await findTripWithBookings(tx.db, tripId);
+  const confirmed = bookings.filter(({ status }) => status !== 'requested');
   const schedule = toSchedule(
     trip,
     confirmed.flatMap((booking) => [booking.pickupPlaceId, booking.dropoffPlaceId]),
@@ -98,6 +104,6 @@ export async function reviseItinerary(app: AppContext, tx: Tx, tripId: string): 
     arriveAt: new Date(stops.at(-1)!.atMs),
     plan: addedPlaceIds.length > 0 ? replanRoute(readPlan(trip.route.plan), places) : null,
   });
-  for (const booking of trip.bookings) await retimeBooking(app, tx, trip, schedule, booking);
+  for (const booking of bookings) await retimeBooking(app, tx, trip, schedule, booking);
   tx.afterCommit(() => tripFeedOf(app).noteTripChange());
 }

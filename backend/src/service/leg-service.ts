@@ -3,7 +3,7 @@ import { notFound } from '@carpool/domain/refusals/common-refusals';
 import { Refusal } from '@carpool/domain/refusals/refusal';
 import { tripClosed } from '@carpool/domain/refusals/trip-refusals';
 import type { AppContext } from '../config/context';
-import { hasTrip } from '../dao/trip-dao';
+import { findDriverId } from '../dao/trip-dao';
 import { requirePlace } from '../geo/place-catalogue';
 import type { TripIndex } from '../matching/trip-index';
 import { measureLeg, type Leg } from '../matching/trip-leg';
@@ -28,7 +28,7 @@ export async function resolveLeg(app: AppContext, { tripId, pickupId, dropoffId 
   const feed = tripFeedOf(app);
   let leg = measureIn(await feed.readTrips());
   if (!leg || leg instanceof Refusal) leg = measureIn(await feed.catchUp());
-  if (!leg) throw (await hasTrip(app.db, tripId)) ? tripClosed() : notFound();
+  if (!leg) throw (await findDriverId(app.db, tripId)) ? tripClosed() : notFound();
   if (leg instanceof Refusal) throw leg;
   return leg;
 }

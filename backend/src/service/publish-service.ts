@@ -6,7 +6,7 @@ import { tripClosed, tripHasBookings } from '@carpool/domain/refusals/trip-refus
 import type { Language } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
 import { inTransaction } from '../dao/database';
-import { findTrip, findTrips, insertTrips, lockSchedule, lockTrips, replaceTrip } from '../dao/trip-dao';
+import { findDriverId, findTrips, insertTrips, lockSchedule, lockTrips, replaceTrip } from '../dao/trip-dao';
 import { checkOffer } from './offer-service';
 import { createSeries } from './series-service';
 import { checkDeparture, fitTrips } from './timetable-service';
@@ -41,7 +41,7 @@ export async function editTrip(
   { id, ...draft }: TripDraft & { id: string },
   language: Language,
 ): Promise<Trip> {
-  if ((await findTrip(app.db, id))?.driverId !== driverId) throw notFound();
+  if ((await findDriverId(app.db, id)) !== driverId) throw notFound();
   const { terms, plan } = await checkOffer(app, driverId, draft);
   await inTransaction(app, async ({ db }) => {
     await lockSchedule(db, driverId);

@@ -1,6 +1,6 @@
 // Wall-clock time at a place. All zone rules come from moment-timezone: Node's own are out of date in western Canada.
+import { toDate } from '@carpool/domain/utils/calendar-day';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@carpool/domain/utils/duration';
-import { LRUCache } from 'lru-cache';
 import moment from 'moment-timezone';
 
 /** A Date, or milliseconds since the epoch. */
@@ -10,10 +10,11 @@ const DAY_MIN = DAY_MS / MINUTE_MS;
 
 // Search formats dozens of times a request, and both look-ups cost more than the rest of the work.
 const zones = new Map<string, moment.MomentZone>();
-const dates = new LRUCache<number, string>({
-  max: 1000,
-  memoMethod: (day) => new Date(day * DAY_MS).toISOString().slice(0, 10),
-});
+const dates = new Map<number, string>();
+
+function formatDay(day: number): string {
+  return dates.get(day) ?? dates.set(day, toDate(day)).get(day)!;
+}
 
 /** Minutes ahead of UTC: negative in Canada. */
 function findOffsetMin(instantMs: number, timeZone: string): number {
@@ -27,7 +28,8 @@ function findOffsetMin(instantMs: number, timeZone: string): number {
 }
 
 const pad = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
-const formatClock = (minutes: number): string => `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+const CLOCKS = Array.from({ length: DAY_MIN }, (_, minutes) => `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`);
+const formatClock = (minutes: number): string => CLOCKS[minutes]!;
 
 /** Whole minutes from 1970-01-01 00:00 on the zone's clock, to compare with `toWallMinutes` at no cost. */
 export function toLocalMinutes(instant: Instant, timeZone: string): number {
@@ -50,7 +52,7 @@ export function toInstant(date: string, time: string, timeZone: string): { insta
 
 /** YYYY-MM-DD on the zone's calendar. */
 export function toLocalDate(instant: Instant, timeZone: string): string {
-  return dates.memo(Math.floor(toLocalMinutes(instant, timeZone) / DAY_MIN));
+  return formatDay(Math.floor(toLocalMinutes(instant, timeZone) / DAY_MIN));
 }
 
 /** HH:mm on the zone's clock. */
@@ -65,5 +67,5 @@ export function toZonedIso(instant: Instant, timeZone: string): string {
   const localMin = Math.floor(instantMs / MINUTE_MS) + offsetMin;
   const time = `${formatClock(localMin % DAY_MIN)}:${pad(Math.floor((instantMs % MINUTE_MS) / SECOND_MS))}`;
   const offset = `${offsetMin < 0 ? '-' : '+'}${formatClock(Math.abs(offsetMin))}`;
-  return `${dates.memo(Math.floor(localMin / DAY_MIN))}T${time}${offset}`;
+  return `${formatDay(Math.floor(localMin / DAY_MIN))}T${time}${offset}`;
 }
