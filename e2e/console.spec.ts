@@ -21,6 +21,7 @@ const signInAgent = (sandbox: ApiClient) => sandbox.signIn('agent@demo.example')
 
 const test = base.extend<{ openDesk: (path: string, options?: BrowserContextOptions) => Promise<Page> }>({
   sandbox: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await startServer({ DEMO_DATA: '1' });
       await use(server);

@@ -20,10 +20,10 @@ export type ChatRow = Prisma.ThreadGetPayload<typeof CHAT>;
 export type { Thread as LockedChat };
 
 const ALERT = { include: { user: true, trip: TRIP_RECORD } } as const;
-export type QueuedAlertRow = Prisma.SafetyAlertGetPayload<typeof ALERT>;
+type QueuedAlertRow = Prisma.SafetyAlertGetPayload<typeof ALERT>;
 
 const REPORT = { include: { reporter: true, subject: true, booking: BOOKING_RECORD } } as const;
-export type OpenReportRow = Prisma.ReportGetPayload<typeof REPORT> & { booking: BookingRecordRow | null };
+type OpenReportRow = Prisma.ReportGetPayload<typeof REPORT> & { booking: BookingRecordRow | null };
 
 const chatsFor = (not: string): Prisma.ThreadWhereInput => ({ closed: false, guestId: { not } });
 const checksFor = (not: string): Prisma.IdentityCheckWhereInput => ({ userId: { not } });

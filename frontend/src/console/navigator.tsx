@@ -6,7 +6,6 @@ import {
   useNavigationBuilder,
   type LinkingOptions,
 } from '@react-navigation/native';
-import type { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Menu, Warnings } from './components/menu';
@@ -56,7 +55,10 @@ function DeskLayout({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const Desk = createNavigatorFactory(DeskLayout)() as ReturnType<typeof createStackNavigator>;
+const Desk = createNavigatorFactory(DeskLayout)() as {
+  Navigator: typeof DeskLayout;
+  Screen: ComponentType<{ name: string; component: ComponentType }>;
+};
 
 export function Navigator(): ReactElement {
   return (

@@ -6,7 +6,7 @@ import { toPhoneTime } from '@/src/utils/calendar';
 import { en } from './en';
 import { fr } from './fr';
 
-export type Texts = Translate<typeof en>;
+type Texts = Translate<typeof en>;
 
 const TRANSLATORS = createTranslators({ en, fr });
 
