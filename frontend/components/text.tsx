@@ -35,7 +35,7 @@ const textClasses = cva('', {
   defaultVariants: { variant: 'body', tone: 'ink' },
 });
 
-export type TextProps = NativeTextProps & VariantProps<typeof textClasses> & { headingLevel?: 1 | 2 | 3 };
+type TextProps = NativeTextProps & VariantProps<typeof textClasses> & { headingLevel?: 1 | 2 | 3 };
 export type TextTone = NonNullable<TextProps['tone']>;
 
 export function Text({ variant, tone, headingLevel, className, ...props }: TextProps): ReactElement {

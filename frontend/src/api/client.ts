@@ -14,7 +14,7 @@ const TIMEOUT_MS = 15 * SECOND_MS;
 /** Two photos on a weak signal need longer than a JSON call. */
 const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
-export interface CallOptions {
+interface CallOptions {
   /** Send the same key again to repeat a POST safely. */
   idempotencyKey?: string;
   /** The parts of a multipart POST. */

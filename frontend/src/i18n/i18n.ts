@@ -3,9 +3,7 @@ import type { Language } from '@carpool/domain/utils/text';
 import { useLanguageStore } from '../store/language-store';
 import { CATALOGUES } from './catalogues';
 import { createFormats, type Formats } from './formats';
-import { createTranslators, type KeyOf, type Translate } from './translator';
-
-export type TextKey = KeyOf<typeof CATALOGUES.en>;
+import { createTranslators, type Translate } from './translator';
 
 export interface I18n {
   language: Language;

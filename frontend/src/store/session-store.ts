@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { tokenStorage } from '../ports/token-storage';
 
-export interface Session extends Tokens {
+interface Session extends Tokens {
   userId: string;
   /** The Idempotency-Key of the next refresh, so that one whose reply was lost can be repeated. */
   refreshKey: string;
