@@ -1,6 +1,6 @@
 // Sign-in codes and sessions.
 import type { Session, SignInCode } from '../generated/client';
-import type { Db } from './database';
+import { runPrepared, type Db, type Pool } from './database';
 import type { UserRow } from './user-dao';
 
 export async function saveCode(db: Db, code: SignInCode): Promise<void> {
@@ -50,9 +50,15 @@ export async function deleteExpiredSessions(db: Db, now: Date): Promise<void> {
 
 export type Standing = Pick<UserRow, 'idStatus' | 'isAgent' | 'suspendedAt'> & { sessions: { id: string }[] };
 
-export function findStanding(db: Db, userId: string): Promise<Standing | null> {
-  return db.user.findUnique({
-    where: { id: userId },
-    select: { idStatus: true, isAgent: true, suspendedAt: true, sessions: { select: { id: true } } },
-  });
+const READ_STANDING = {
+  name: 'read-standing',
+  text: `
+    SELECT id_status AS "idStatus", is_agent AS "isAgent", suspended_at AS "suspendedAt",
+      (SELECT coalesce(json_agg(json_build_object('id', s.id)), '[]') FROM sessions s WHERE s.user_id = u.id) AS sessions
+    FROM users u WHERE id = $1`,
+};
+
+/** A hot path: a phone that pings every 15 s misses the cache with every other request. */
+export async function findStanding(pool: Pool, userId: string): Promise<Standing | null> {
+  return (await runPrepared<Standing>(pool, READ_STANDING, [userId]))[0] ?? null;
 }

@@ -75,7 +75,7 @@ function readClaims(app: AppContext, token: string): Claims {
 
 function loadStanding(app: AppContext, userId: string): Promise<Standing | null> {
   const standings = standingsOf(app);
-  const loading = findStanding(app.db, userId).catch((error: unknown) => {
+  const loading = findStanding(app.pool, userId).catch((error: unknown) => {
     standings.delete(userId);
     throw error;
   });

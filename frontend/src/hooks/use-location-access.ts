@@ -19,12 +19,13 @@ export function isBarred(access: LocationAccess | undefined): access is 'denied'
 /** Shows the system's question, unless it has been answered for good. */
 export async function askForLocation(): Promise<LocationAccess> {
   const access = await toAccess(await Location.requestForegroundPermissionsAsync());
+  // A reading that began before the answer must not overwrite it.
+  await queryClient.cancelQueries({ queryKey: QUERY_KEY });
   queryClient.setQueryData(QUERY_KEY, access);
   return access;
 }
 
 export function useLocationAccess(): LocationAccess | undefined {
   const queryFn = (): Promise<LocationAccess> => Location.getForegroundPermissionsAsync().then(toAccess);
-  return useQuery({ queryKey: QUERY_KEY, queryFn, networkMode: 'always', refetchOnWindowFocus: 'always', ...TRANSIENT })
-    .data;
+  return useQuery({ queryKey: QUERY_KEY, queryFn, networkMode: 'always', ...TRANSIENT }).data;
 }
