@@ -132,8 +132,8 @@ test('an alert is saved on an empty route, fires on a publish, and leads to the 
   const date = await findDateAhead(sandbox, 4);
   const passenger = await sandbox.createUser();
   const page = await openAs(passenger);
-  await choosePlace(page, 'From', 'regina');
-  await choosePlace(page, 'To', 'saskatoon');
+  await choosePlace(page, 'From', 'thunder bay');
+  await choosePlace(page, 'To', 'kenora');
   await chooseDate(page, 'Date', date);
   await button(page, 'Search').click();
 
@@ -141,11 +141,11 @@ test('an alert is saved on an empty route, fires on a publish, and leads to the 
   await button(page, 'Save an alert').click();
   await expect(text(page, 'Alert saved')).toBeVisible();
   await expectAccessible(page);
-  await publishAs(sandbox, 'Ivan Bell', { originId: 'regina-sk', destId: 'saskatoon-sk', date });
-  await expect.poll(() => sandbox.readOutbox(passenger.user.contact)).toEqual([expect.stringContaining('Saskatoon')]);
+  await publishAs(sandbox, 'Ivan Bell', { originId: 'thunder-bay-on', destId: 'kenora-on', date });
+  await expect.poll(() => sandbox.readOutbox(passenger.user.contact)).toEqual([expect.stringContaining('Kenora')]);
 
   await page.goto('/app/');
-  await expect(button(page, /Regina.→ Saskatoon.*1 seat/)).toBeVisible();
+  await expect(button(page, /Thunder Bay.→ Kenora.*1 seat/)).toBeVisible();
   await button(page, 'Route alerts').click();
   await button(page, /Ride found/).click();
   await expect(rideCards(page)).toHaveText([/Ivan Bell/]);
