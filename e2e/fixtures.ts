@@ -21,7 +21,7 @@ export const test = base.extend<{ openAs: OpenAs }, { sandbox: ServerProcess }>(
 
   baseURL: ({ sandbox }, use) => use(sandbox.url),
 
-  openAs: async ({ browser, sandbox }, use) => {
+  openAs: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
     await use(async (user, path = '/app/', options = {}) => {

@@ -9,7 +9,7 @@ const toVariables = (palette: Palette): Record<string, string> =>
 
 // In pixels, so that a browser's larger text doesn't also swell the margins around it.
 const spacing = Object.fromEntries(
-  Object.entries<string>(defaultTheme.spacing).map(([step, size]) => [
+  Object.entries(defaultTheme.spacing as Record<string, string>).map(([step, size]) => [
     step,
     size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
   ]),

@@ -1,10 +1,17 @@
 // Stands in for the phone's native modules.
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory runs before any import */
 import 'react-native-gesture-handler/jestSetup';
+import http from 'node:http';
 import { runInThisContext } from 'node:vm';
 import { configure } from '@testing-library/react-native';
 
 // Expo replaces Node's fetch with one that needs a phone.
-Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch') });
+// No connection is reused: compiling can block this process for longer than the server keeps one open.
+const nodeFetch = runInThisContext('fetch');
+Object.defineProperty(globalThis, 'fetch', {
+  value: (url, init) => nodeFetch(url, { ...init, headers: { ...init?.headers, Connection: 'close' } }),
+});
+http.globalAgent.keepAlive = false;
 
 configure({ asyncUtilTimeout: 15_000 });
 // Replies from a real server arrive when they will, outside any `act`.
