@@ -96,6 +96,19 @@ describe('a checkout', () => {
     expect(await readIntents(ana)).toHaveLength(1);
   });
 
+  it('repeats a refusal for the same Idempotency-Key, and lets a corrected order have the key', async () => {
+    const { driver, ana, trip } = await setUp();
+    const options = { headers: { 'Idempotency-Key': randomUUID() } };
+    const order = await prepareOrder(ana, trip, { paymentToken: 'tok_declined' });
+    expect((await ana.attempt(pay, order, options)).status).toBe(402);
+    const request = await ana.call(pay, { ...order, paymentToken: 'tok_capture_fails' }, options);
+
+    const accept = () => driver.attempt(booking.acceptBookingContract, request, options);
+    const { error } = await accept();
+    expect(error?.code).toBe('payment_declined');
+    expect(await accept()).toMatchObject({ status: 402, error });
+  });
+
   it('refuses what is not allowed, with the reason', async () => {
     const { driver, ana, ben, trip } = await setUp();
     const seats = chooseSeats(trip);

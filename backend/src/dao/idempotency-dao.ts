@@ -32,8 +32,8 @@ export function findReply(db: Db, keyHash: string): Promise<IdempotentReply | nu
   return db.idempotentReply.findUnique({ where: { keyHash } });
 }
 
-export async function releaseKey(db: Db, keyHash: string): Promise<void> {
-  await db.idempotentReply.deleteMany({ where: { keyHash } });
+export async function releaseKey(db: Db, keyHash: string, requestHash: string): Promise<void> {
+  await db.idempotentReply.deleteMany({ where: { keyHash, requestHash } });
 }
 
 export async function deleteRepliesBefore(db: Db, cutOff: Date): Promise<void> {

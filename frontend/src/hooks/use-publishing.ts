@@ -9,6 +9,7 @@ import { editTrip, publishTrip, tripQuery } from '../api/trip-api';
 import { useI18n } from '../i18n/i18n';
 import { haptics } from '../ports/haptics';
 import { useAppNavigation } from '../router/navigation';
+import { isRefusal } from '../utils/api-error';
 import type { Draft } from './use-trip-form';
 
 export type SaveDraft = (draft: Draft) => Promise<void>;
@@ -18,11 +19,16 @@ export function usePublish(opening: 'push' | 'replace'): SaveDraft {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   // The same draft keeps its key, so that trying again after a lost reply gets the trip that was made.
-  const attempt = useRef({ json: '', key: '' });
+  // An answer ends the attempt, or the server would only repeat it.
+  const attempt = useRef<{ json: string; key: string } | null>(null);
   return async (draft) => {
     const json = JSON.stringify(draft);
-    if (attempt.current.json !== json) attempt.current = { json, key: randomUUID() };
-    const { trips, seriesId } = await publishTrip(draft, attempt.current.key);
+    if (attempt.current?.json !== json) attempt.current = { json, key: randomUUID() };
+    const { trips, seriesId } = await publishTrip(draft, attempt.current.key).catch((error: unknown) => {
+      if (isRefusal(error) && error.code !== 'request_in_progress') attempt.current = null;
+      throw error;
+    });
+    attempt.current = null;
     const [first] = trips;
     haptics.succeed();
     showToast(first ? t('publish.published', { count: trips.length }) : t('publish.series.scheduled'));
