@@ -118,7 +118,8 @@ describe('a checkout', () => {
       status: 403,
       error: { code: 'identity_required' },
     });
-    expect((await ana.attempt(hold, { ...seats, seatNumbers: [4] })).error?.fields).toHaveProperty('seatNumbers');
+    for (const seatNumbers of [[4], [1, 1]])
+      expect((await ana.attempt(hold, { ...seats, seatNumbers })).error?.fields).toHaveProperty('seatNumbers');
     expect((await ben.attempt(pay, order)).error?.code).toBe('hold_expired');
     expect((await ana.attempt(pay, { ...order, paymentToken: '4242 4242 4242 4242' })).status).toBe(400);
     const request = await ana.call(pay, order);

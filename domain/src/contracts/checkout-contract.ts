@@ -1,5 +1,6 @@
 // From a choice of seats to a paid request: the quote, the hold and the booking.
 import * as z from 'zod';
+import { because } from '../utils/validation';
 import { bookingSchema, priceSchema, stopsSchema } from './booking-contract';
 import { defineContract, nothing } from './contract';
 import { centsField, idField } from './fields';
@@ -16,7 +17,11 @@ const seatChoiceSchema = z.object({
     .array(z.int().min(1).max(MAX_SEATS))
     .min(1)
     .max(MAX_SEATS)
-    .overwrite((seats) => [...new Set(seats)].sort((a, b) => a - b)),
+    .refine(
+      (seats) => new Set(seats).size === seats.length,
+      because({ en: 'Choose each seat only once.', fr: 'Choisissez chaque place une seule fois.' }),
+    )
+    .overwrite((seats) => [...seats].sort((a, b) => a - b)),
 });
 export type SeatChoice = z.infer<typeof seatChoiceSchema>;
 
