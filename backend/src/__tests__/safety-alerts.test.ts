@@ -235,6 +235,16 @@ describe('SOS', () => {
     expect(letters).toEqual(['SOS', 'I’m fine', 'SOS']);
   });
 
+  test('a second press brings the position that the first lacked', async () => {
+    const { passenger, friend, trip } = await startRide(sandbox);
+    const { id } = await passenger.call(sendSosContract, { id: trip.id });
+    await passenger.call(sendSosContract, { id: trip.id, lat: 45.88, lng: -72.48 });
+
+    const { token } = await passenger.call(tracking.shareTripContract, { id: trip.id });
+    expect((await sandbox.call(tracking.getSharedTripContract, { token })).alerts).toMatchObject([{ id, lat: 45.88 }]);
+    expect(await readAlerts(friend)).toHaveLength(1);
+  });
+
   test('a driver’s goes to their own contacts, in their language', async () => {
     const { driver, trip, friend } = await startRide(sandbox);
     const driversFriend = await addFriend(driver);

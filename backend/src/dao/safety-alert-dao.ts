@@ -1,4 +1,5 @@
 // Safety alerts, one row for each person concerned.
+import type { LatLng } from '@carpool/domain/contracts/place-contract';
 import type { AlertKind } from '@carpool/domain/contracts/safety-contract';
 import type { SafetyAlert as AlertRow } from '../generated/client';
 import type { Db } from './database';
@@ -12,6 +13,10 @@ export function insertAlert(
   data: { tripId: string; userId: string; kind: AlertKind; at: Date; lat?: number; lng?: number },
 ): Promise<AlertRow> {
   return db.safetyAlert.create({ data });
+}
+
+export function moveAlert(db: Db, id: string, { lat, lng }: LatLng): Promise<AlertRow> {
+  return db.safetyAlert.update({ where: { id }, data: { lat, lng } });
 }
 
 /** Newest first. */

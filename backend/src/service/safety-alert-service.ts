@@ -5,7 +5,7 @@ import { noOpenAlert } from '@carpool/domain/refusals/safety-refusals';
 import { addMs, MINUTE_MS } from '@carpool/domain/utils/duration';
 import type { AppContext } from '../config/context';
 import { inTransaction, type Tx } from '../dao/database';
-import { findAlerts, insertAlert, markAlertsFine } from '../dao/safety-alert-dao';
+import { findAlerts, insertAlert, markAlertsFine, moveAlert } from '../dao/safety-alert-dao';
 import { findOpenShare, markShareSent } from '../dao/share-dao';
 import { writeToContacts } from './contact-service';
 import { queueLetterToUser } from './delivery-service';
@@ -14,7 +14,7 @@ import { writeContactAlert, writeFineLetter, writePassengerAlert } from './safet
 import { openShare, toShareUrl } from './share-service';
 import { getCourse, listCarMates, lockTraveller, requireTraveller, type Traveller } from './traveller-service';
 
-/** Presses of the SOS button this close together are one call for help. */
+/** Presses of the SOS button this close together are one call for help, at the latest position given. */
 const SAME_SOS_MS = 5 * MINUTE_MS;
 
 /** An agent who is in the car hears nothing. */
@@ -59,7 +59,9 @@ export async function sendSos(
     const traveller = await lockTraveller(tx.db, tripId, userId, at);
     const share = await openShare(tx.db, traveller);
     const earlier = (await findAlerts(tx.db, tripId, userId)).find(({ kind }) => kind === 'sos');
-    if (earlier && !earlier.fineAt && at < addMs(earlier.at, SAME_SOS_MS)) return toAlert(earlier);
+    if (earlier && !earlier.fineAt && at < addMs(earlier.at, SAME_SOS_MS)) {
+      return toAlert(position ? await moveAlert(tx.db, earlier.id, position) : earlier);
+    }
     const { lat, lng } = position ?? locateTraveller(traveller, course, share) ?? {};
     return raiseAlert(app, tx, traveller, { kind: 'sos', at, lat, lng });
   });
