@@ -156,9 +156,16 @@ describe('a driver', () => {
     expect(await readStrikes(driver)).toBe(1);
   });
 
-  it('gets no strike for a trip that nobody was confirmed on', async () => {
+  it('gets a strike for cancelling a trip that someone had only requested', async () => {
     const { driver, ana, trip } = await setUp();
     await bookSeat(ana, trip);
+    await driver.call(booking.cancelTripContract, trip);
+    expect(await readStrikes(driver)).toBe(1);
+  });
+
+  it('gets no strike for a trip that nobody is booked on', async () => {
+    const { driver, ana, trip } = await setUp();
+    await ana.call(cancel, await bookSeat(ana, trip));
     await driver.call(booking.cancelTripContract, trip);
     expect(await readStrikes(driver)).toBe(0);
   });

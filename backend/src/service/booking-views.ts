@@ -144,6 +144,6 @@ export function toDrivenTrip(trip: DrivenTripRow, language: Language, now: Date)
     actions: listTripActions(facts, now),
     startFrom: toZonedIso(findStartTime(facts), summary.originPlace.timeZone),
     completeFrom: toZonedIso(findCompleteTime(facts), summary.originPlace.timeZone),
-    cancelStrike: facts.pickupTimes.length > 0,
+    cancelStrike: withStatus('requested', 'confirmed').length > 0,
   };
 }

@@ -20,18 +20,20 @@ interface Canceller {
   reason?: string;
   /** Support caused it, so a passenger loses nothing. */
   excused?: boolean;
+  /** The whole trip goes, which is a strike even if its passengers had only asked. */
+  withTrip?: boolean;
 }
 
 /** However many passengers it drops, one cancellation is one strike. */
 async function cancelAs(
   change: TripChange,
   bookings: BookingRow[],
-  { actorId, reason, excused }: Canceller,
+  { actorId, reason, excused, withTrip = false }: Canceller,
 ): Promise<void> {
   let isStrike = false;
   for (const booking of bookings) {
     const ending = findEnding(booking, requireRole(booking, actorId), change.at, excused);
-    isStrike ||= earnsStrike(booking, ending);
+    isStrike ||= withTrip || earnsStrike(booking, ending);
     await endBooking(change, booking, { ending, actorId, reason });
   }
   if (isStrike) await updateUser(change.db, actorId, { strikes: { increment: 1 } });
@@ -54,7 +56,7 @@ export async function cancelBooking(
 async function callOffTrip(change: TripChange, live: BookingRow[], reason?: string): Promise<void> {
   const { db, trip, at } = change;
   await setTripStatus(db, trip, 'cancelled', at);
-  await cancelAs(change, live, { actorId: trip.driverId, reason });
+  await cancelAs(change, live, { actorId: trip.driverId, reason, withTrip: true });
   await deleteClaims(db, { tripId: trip.id });
   await scheduleEarnings(db, trip.id, findEarningsDue(at));
 }

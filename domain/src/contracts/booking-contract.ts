@@ -224,7 +224,7 @@ const drivenTripSchema = tripSummarySchema.extend({
   /** When Start and Complete open, to explain a disabled button. At the origin's offset. */
   startFrom: z.string(),
   completeFrom: z.string(),
-  /** Cancelling the trip would give a strike, since it has confirmed passengers. */
+  /** Cancelling the trip would give a strike, since it has a live booking. */
   cancelStrike: z.boolean(),
 });
 export type DrivenTrip = z.infer<typeof drivenTripSchema>;

@@ -171,7 +171,7 @@ export const booking = {
     done: 'Trip cancelled',
     hint: 'Your passengers will see it.',
     refunds: 'Every passenger is refunded in full, and you earn nothing from their bookings.',
-    free: 'No passenger is confirmed, so you get no strike.',
+    free: 'Nobody has booked, so you get no strike.',
   },
   noShow: {
     action: '%{name} never came',

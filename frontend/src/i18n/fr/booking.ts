@@ -174,7 +174,7 @@ export const booking: typeof english = {
     done: 'Trajet annulé',
     hint: 'Vos passagers le verront.',
     refunds: 'Chaque passager est remboursé en entier, et leurs réservations ne vous rapportent rien.',
-    free: 'Aucun passager n’est confirmé\u00a0: vous ne recevez pas d’avertissement.',
+    free: 'Personne n’a réservé\u00a0: vous ne recevez pas d’avertissement.',
   },
   noShow: {
     action: 'Signaler l’absence de %{name}',
