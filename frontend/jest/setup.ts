@@ -3,6 +3,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import http from 'node:http';
 import { runInThisContext } from 'node:vm';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // Expo replaces Node's fetch with one that needs a phone.
@@ -12,6 +13,14 @@ Object.defineProperty(globalThis, 'fetch', {
   value: (url, init) => nodeFetch(url, { ...init, headers: { ...init?.headers, Connection: 'close' } }),
 });
 http.globalAgent.keepAlive = false;
+
+// The cache's expiry timers run for minutes or days, and must not keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
+  setInterval: (run, delayMs) => setInterval(run, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 // Replies from a real server arrive when they will, outside any `act`.
