@@ -8,15 +8,19 @@ const WITH_AUTHOR = { author: { select: PERSON_COLUMNS }, booking: { select: { d
 
 export type ReviewRow = Prisma.ReviewGetPayload<{ include: typeof WITH_AUTHOR }>;
 
-/** Adds the stars to the subject's rating too. Null when the author has already reviewed the booking. */
-export async function insertReview(db: Db, data: Prisma.ReviewCreateManyInput): Promise<ReviewRow | null> {
-  const [review] = await db.review.createManyAndReturn({ data, skipDuplicates: true, include: WITH_AUTHOR });
+/** Adds the stars to the subject's rating too. Returns its id, or null when the author has reviewed the booking. */
+export async function insertReview(db: Db, data: Prisma.ReviewCreateManyInput): Promise<string | null> {
+  const [review] = await db.review.createManyAndReturn({ data, skipDuplicates: true, select: { id: true } });
   if (!review) return null;
   await db.user.updateMany({
     where: { id: data.subjectId },
     data: { ratingSum: { increment: data.stars }, ratingCount: { increment: 1 } },
   });
-  return review;
+  return review.id;
+}
+
+export function findReview(db: Db, id: string): Promise<ReviewRow> {
+  return db.review.findUniqueOrThrow({ where: { id }, include: WITH_AUTHOR });
 }
 
 export async function findReviewPage(db: Db, subjectId: string, paging: Paging): Promise<Page<ReviewRow>> {

@@ -19,6 +19,7 @@ const WITH_TRAVELLERS = {
 
 export type TravelledTrip = Prisma.TripGetPayload<{ include: typeof WITH_TRAVELLERS; omit: { drivenPlan: true } }>;
 
+/** Not for a transaction, whose one connection can't load several relations at once. */
 export function findTravelledTrip(db: Db, id: string): Promise<TravelledTrip | null> {
   return db.trip.findUnique({ where: { id }, include: WITH_TRAVELLERS, omit: { drivenPlan: true } });
 }
@@ -29,4 +30,12 @@ export function readWatch(trip: TravelledTrip): Watch | null {
 
 export function findStartedTrips(db: Db, driverId: string): Promise<{ id: string }[]> {
   return db.trip.findMany({ where: { driverId, status: 'started' }, select: { id: true } });
+}
+
+/** Whether one of a driver's trips was on the road with a passenger, and ended between two instants. */
+export async function hasCarriedBetween(db: Db, driverId: string, from: Date, to: Date): Promise<boolean> {
+  const ended = { OR: [{ completedAt: { gt: from } }, { cancelledAt: { gt: from } }] };
+  const left = { OR: [{ startedAt: { not: null } }, { departAt: { lte: to } }] };
+  const where = { driverId, AND: [ended, left], bookings: { some: { earningState: { not: null } } } };
+  return (await db.trip.count({ where, take: 1 })) > 0;
 }

@@ -89,7 +89,7 @@ export async function getLiveTrip(
   tripId: string,
   language: Language,
 ): Promise<LiveTrip> {
-  const traveller = await requireTraveller(app.db, tripId, userId);
+  const traveller = await requireTraveller(app, tripId, userId);
   const course = await getCourse(app, traveller.trip);
   const isTripOpen = isOpen(traveller.trip, app.clock.now());
   const share = isTripOpen ? await findOpenShare(app.db, tripId, userId) : null;

@@ -5,12 +5,13 @@ import { notAllowed, notFound } from '@carpool/domain/refusals/common-refusals';
 import { HOUR_MS } from '@carpool/domain/utils/duration';
 import type { AppContext } from '../config/context';
 import { inTransaction } from '../dao/database';
+import { findTravelledTrip } from '../dao/traveller-dao';
 import * as watches from '../dao/watch-dao';
 import { followPings, type Course, type Episode, type Fix, type Watch } from '../tracking/car-watch';
 import { readPings, toPing } from '../tracking/ping-batch';
 import { canSeeCar, isAboard, toSpan } from '../tracking/ride-span';
 import { raiseAlert } from './safety-alert-service';
-import { getCourse, requireTraveller } from './traveller-service';
+import { getCourse, toTraveller } from './traveller-service';
 
 /** Allows for a slow clock. Anything older is no part of the trip. */
 const MAX_BEFORE_START_MS = HOUR_MS;
@@ -37,7 +38,8 @@ async function appendQuietly(
 }
 
 /** Follows the whole trip again with the new pings in their places, so that their order of arrival doesn't matter. */
-function mergeAndWarn(app: AppContext, tripId: string, course: Course, pings: Fix[]): Promise<Watch | null> {
+async function mergeAndWarn(app: AppContext, tripId: string, course: Course, pings: Fix[]): Promise<Watch | null> {
+  const travelled = (await findTravelledTrip(app.db, tripId))!;
   return inTransaction(app, async (tx) => {
     const trip = await watches.lockWatchedTrip(tx.db, tripId);
     if ((await watches.insertPings(tx.db, tripId, pings)) === 0) return null;
@@ -46,8 +48,8 @@ function mergeAndWarn(app: AppContext, tripId: string, course: Course, pings: Fi
     for (const episode of episodes) {
       const { atMs, ...position } = episode.watch.last;
       for (const userId of listUnwarned(trip, course, episode)) {
-        const traveller = await requireTraveller(tx.db, tripId, userId);
-        await raiseAlert(app, tx, traveller, { kind: episode.kind, at: new Date(atMs), ...position });
+        const traveller = toTraveller(travelled, userId);
+        if (traveller) await raiseAlert(app, tx, traveller, { kind: episode.kind, at: new Date(atMs), ...position });
       }
     }
     return watch.last.atMs === trip.watch?.last.atMs ? null : watch;

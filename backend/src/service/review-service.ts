@@ -9,7 +9,8 @@ import type { AppContext } from '../config/context';
 import { findBooking } from '../dao/booking-dao';
 import { inTransaction } from '../dao/database';
 import type { Paging } from '../dao/paging';
-import { findReviewPage, insertReview, type ReviewRow } from '../dao/review-dao';
+import { findReview, findReviewPage, insertReview, type ReviewRow } from '../dao/review-dao';
+import { requireRole } from './booking-views';
 import { toPerson } from './user-views';
 
 function toReview({ author, booking, createdAt, ...columns }: ReviewRow): Review {
@@ -24,17 +25,17 @@ export async function reviewBooking(
   { stars, text }: ReviewDraft,
 ): Promise<Review> {
   const booking = await findBooking(app.db, bookingId);
-  if (!booking || ![booking.driverId, booking.passengerId].includes(authorId)) throw notFound();
-  const isDriver = authorId === booking.driverId;
+  if (!booking) throw notFound();
+  const role = requireRole(booking, authorId);
   const createdAt = app.clock.now();
-  const obstacle = findObstacle('review', booking, isDriver ? 'driver' : 'passenger', createdAt);
+  const obstacle = findObstacle('review', booking, role, createdAt);
   if (obstacle) throw isLive(booking) ? reviewTooEarly() : bookingObstructed(obstacle);
-  const subjectId = isDriver ? booking.passengerId : booking.driverId;
-  const review = await inTransaction(app, ({ db }) =>
+  const subjectId = role === 'driver' ? booking.passengerId : booking.driverId;
+  const id = await inTransaction(app, ({ db }) =>
     insertReview(db, { bookingId, authorId, subjectId, stars, text: text ?? '', createdAt }),
   );
-  if (!review) throw alreadyReviewed();
-  return toReview(review);
+  if (!id) throw alreadyReviewed();
+  return toReview(await findReview(app.db, id));
 }
 
 export async function listReviews(

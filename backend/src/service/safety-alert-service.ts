@@ -53,10 +53,11 @@ export async function sendSos(
   tripId: string,
   position: LatLng | null,
 ): Promise<SafetyAlert> {
-  const course = await getCourse(app, (await requireTraveller(app.db, tripId, userId)).trip);
+  const traveller = await requireTraveller(app, tripId, userId);
+  const course = await getCourse(app, traveller.trip);
   const at = app.clock.now();
   return inTransaction(app, async (tx) => {
-    const traveller = await lockTraveller(tx.db, tripId, userId, at);
+    await lockTraveller(tx.db, traveller, at);
     const share = await openShare(tx.db, traveller);
     const earlier = (await findAlerts(tx.db, tripId, userId)).find(({ kind }) => kind === 'sos');
     if (earlier && !earlier.fineAt && at < addMs(earlier.at, SAME_SOS_MS)) {
@@ -67,9 +68,9 @@ export async function sendSos(
   });
 }
 
-export function answerFine(app: AppContext, userId: string, tripId: string): Promise<void> {
+export async function answerFine(app: AppContext, userId: string, tripId: string): Promise<void> {
+  const traveller = await requireTraveller(app, tripId, userId);
   return inTransaction(app, async ({ db, afterCommit }) => {
-    const traveller = await requireTraveller(db, tripId, userId);
     const answered = await markAlertsFine(db, tripId, userId, app.clock.now());
     if (answered.length === 0) throw noOpenAlert();
     await writeToContacts(db, traveller, writeFineLetter(traveller));

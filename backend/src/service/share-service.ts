@@ -18,6 +18,7 @@ import {
   findTraveller,
   isOpen,
   lockTraveller,
+  requireTraveller,
   type Traveller,
 } from './traveller-service';
 
@@ -31,7 +32,7 @@ export function toShare(app: AppContext, share: shares.ShareRow, { trip }: Trave
 
 /** The link's owner, for as long as the link works. */
 export async function findSharer(app: AppContext, share: shares.ShareRow): Promise<Traveller | null> {
-  const traveller = share.revoked ? null : await findTraveller(app.db, share.tripId, share.userId);
+  const traveller = share.revoked ? null : await findTraveller(app, share.tripId, share.userId);
   return traveller && isOpen(traveller.trip, app.clock.now()) ? traveller : null;
 }
 
@@ -40,9 +41,10 @@ export async function openShare(db: Db, { trip, user }: Traveller): Promise<shar
   return (await shares.findOpenShare(db, trip.id, user.id)) ?? shares.insertShare(db, trip.id, user.id, randomToken());
 }
 
-export function shareTrip(app: AppContext, userId: string, tripId: string): Promise<LocationShare> {
+export async function shareTrip(app: AppContext, userId: string, tripId: string): Promise<LocationShare> {
+  const traveller = await requireTraveller(app, tripId, userId);
   return inTransaction(app, async ({ db }) => {
-    const traveller = await lockTraveller(db, tripId, userId, app.clock.now());
+    await lockTraveller(db, traveller, app.clock.now());
     const share = await openShare(db, traveller);
     const sentTo = await writeToContacts(
       db,

@@ -1,8 +1,7 @@
 // Who travels on a trip, over which part of it, and until when they can share it and call for help.
-import type { Ending } from '@carpool/domain/contracts/booking-contract';
 import { notFound } from '@carpool/domain/refusals/common-refusals';
 import { tripOver } from '@carpool/domain/refusals/safety-refusals';
-import { AUTO_COMPLETE_MS } from '@carpool/domain/rules/driving-rules';
+import { findAutoCompleteTime } from '@carpool/domain/rules/driving-rules';
 import { addMs, HOUR_MS } from '@carpool/domain/utils/duration';
 import { LRUCache } from 'lru-cache';
 import { perApp, type AppContext } from '../config/context';
@@ -33,12 +32,13 @@ export interface Traveller {
 
 const isRidden = ({ status, completedAt }: TripBooking): boolean => status === 'confirmed' || completedAt !== null;
 
-function wasCutShort({ ending, endedAt, pickupAt }: TripBooking, { startedAt }: TravelledTrip): boolean {
-  if (!endedAt || ending === ('withdrawn' satisfies Ending)) return false;
+/** Only a booking that was once confirmed has an earning state. */
+function wasCutShort({ earningState, endedAt, pickupAt }: TripBooking, { startedAt }: TravelledTrip): boolean {
+  if (!endedAt || !earningState) return false;
   return endedAt >= pickupAt || (startedAt !== null && endedAt >= startedAt);
 }
 
-function toTraveller(trip: TravelledTrip, userId: string): Traveller | null {
+export function toTraveller(trip: TravelledTrip, userId: string): Traveller | null {
   if (userId === trip.driverId) {
     const ends = { pickupPlaceId: trip.originId, dropoffPlaceId: trip.destId };
     const ride = { ...ends, pickupAt: trip.departAt, dropoffAt: trip.arriveAt, threadId: null };
@@ -55,29 +55,27 @@ function toTraveller(trip: TravelledTrip, userId: string): Traveller | null {
   return { trip, user: first.passenger, isDriver: false, ride: { ...first, dropoffPlaceId, dropoffAt }, isCutShort };
 }
 
-export async function findTraveller(db: Db, tripId: string, userId: string): Promise<Traveller | null> {
-  const trip = await findTravelledTrip(db, tripId);
+export async function findTraveller(app: AppContext, tripId: string, userId: string): Promise<Traveller | null> {
+  const trip = await findTravelledTrip(app.db, tripId);
   return trip && toTraveller(trip, userId);
 }
 
-export async function requireTraveller(db: Db, tripId: string, userId: string): Promise<Traveller> {
-  const traveller = await findTraveller(db, tripId, userId);
+export async function requireTraveller(app: AppContext, tripId: string, userId: string): Promise<Traveller> {
+  const traveller = await findTraveller(app, tripId, userId);
   if (!traveller) throw notFound();
   return traveller;
 }
 
-export function findClosingTime({ completedAt, cancelledAt, arriveAt }: TravelledTrip): Date {
-  return addMs(completedAt ?? cancelledAt ?? addMs(arriveAt, AUTO_COMPLETE_MS), AFTER_TRIP_MS);
+export function findClosingTime(trip: TravelledTrip): Date {
+  return addMs(trip.completedAt ?? trip.cancelledAt ?? findAutoCompleteTime(trip), AFTER_TRIP_MS);
 }
 
 export const isOpen = (trip: TravelledTrip, now: Date): boolean => now < findClosingTime(trip);
 
 /** Makes one person's shares and SOS calls on a trip take turns, and refuses them once it has closed. */
-export async function lockTraveller(db: Db, tripId: string, userId: string, now: Date): Promise<Traveller> {
-  await lockKey(db, `traveller:${tripId}:${userId}`);
-  const traveller = await requireTraveller(db, tripId, userId);
-  if (!isOpen(traveller.trip, now)) throw tripOver();
-  return traveller;
+export async function lockTraveller(db: Db, { trip, user }: Traveller, now: Date): Promise<void> {
+  if (!isOpen(trip, now)) throw tripOver();
+  await lockKey(db, `traveller:${trip.id}:${user.id}`);
 }
 
 /** Everyone else who is, or may be, in the car. */
