@@ -3,10 +3,12 @@ import {
   cancelBookingContract,
   getBookingContract,
 } from '@carpool/domain/contracts/booking-contract';
+import { listMessagesContract } from '@carpool/domain/contracts/chat-contract';
 import { createBookingContract, holdSeatsContract } from '@carpool/domain/contracts/checkout-contract';
 import { getTripContract, type Trip } from '@carpool/domain/contracts/trip-contract';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
 import { bookSeat, chooseSeats, confirmSeat, prepareOrder, readIntents } from '../../harness/booking-fixtures';
+import { connectAs } from '../../harness/socket-client';
 import { startTestApp, type TestApp } from '../../harness/test-app';
 import { findMatch, publishTrip, toLegIds } from '../../harness/trip-fixtures';
 
@@ -87,6 +89,7 @@ test('a passenger is told once other pickups have moved their time by more than 
   const countNotices = async () =>
     (await server.readOutbox(passenger.user.contact)).filter((body) => body.includes('Pickup time changed')).length;
 
+  const chat = await connectAs(passenger);
   const seen = [];
   for (const [seat, town] of ['belleville-on', 'kingston-on', 'brockville-on', 'cobourg-on'].entries()) {
     await confirmSeat(await server.createUser(), driver, trip, { pickupId: `${town}.on-401`, seatNumbers: [seat + 2] });
@@ -100,4 +103,12 @@ test('a passenger is told once other pickups have moved their time by more than 
     [8, 1],
   ]);
   expect(minutesBetween(booking.pickupAt, (await findLeg(trip, 'cornwall-on', 7)).at)).toBe(8);
+
+  const { messages } = await passenger.call(listMessagesContract, { id: booking.threadId });
+  expect(messages.map(({ line }) => line?.code)).toEqual(['requested', 'accepted', 'pickup_moved']);
+  const { line, body, senderId } = messages.at(-1)!;
+  expect(minutesBetween(booking.pickupAt, line!.pickupAt!)).toBe(6);
+  expect([body, senderId]).toEqual([`Pickup time changed to ${line!.pickupAt!.slice(11, 16)}`, driver.id]);
+  expect(await chat.heard('message:new')).toEqual([messages.at(-1)]);
+  chat.socket.close();
 });

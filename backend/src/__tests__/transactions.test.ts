@@ -3,7 +3,6 @@ import { completeTripContract } from '@carpool/domain/contracts/booking-contract
 import { reviewBookingContract } from '@carpool/domain/contracts/review-contract';
 import { answerFineContract, sendSosContract } from '@carpool/domain/contracts/safety-contract';
 import { shareTripContract } from '@carpool/domain/contracts/tracking-contract';
-import { jest } from '@jest/globals';
 import pg from 'pg';
 import { advanceTo, confirmSeat } from '../../harness/booking-fixtures';
 import { startRide } from '../../harness/ride-fixtures';
@@ -18,13 +17,13 @@ function watchOverlaps() {
   const prototype = pg.Client.prototype as unknown as { query(statement: unknown, ...rest: unknown[]): unknown };
   const { query } = prototype;
   const busy = new Set<unknown>();
-  jest.spyOn(prototype, 'query').mockImplementation(function (this: unknown, statement, ...rest) {
+  prototype.query = function (statement, ...rest) {
     if (busy.has(this)) overlaps.push(statement);
     const result = query.call(this, statement, ...rest);
     if (!(result instanceof Promise)) return result;
     busy.add(this);
     return result.finally(() => busy.delete(this));
-  });
+  };
   return overlaps;
 }
 
