@@ -1,7 +1,13 @@
 // The moves of a booking from one status to the next, each with its seats, promo, ledger entries and payment steps.
 import type { Ending } from '@carpool/domain/contracts/booking-contract';
 import type { BookingLineCode } from '@carpool/domain/contracts/chat-contract';
-import { findEarningsDue, findEndStatus, returnsPromo, settle } from '@carpool/domain/rules/cancellation-rules';
+import {
+  findEarningsDue,
+  findEndStatus,
+  findRideEndState,
+  returnsPromo,
+  settle,
+} from '@carpool/domain/rules/cancellation-rules';
 import { findAutoCompleteTime } from '@carpool/domain/rules/driving-rules';
 import { postCharge, postSettlement } from '@carpool/domain/rules/ledger-rules';
 import { deleteClaims, updateBooking, type BookingRow } from '../dao/booking-dao';
@@ -50,7 +56,8 @@ async function settleConfirmed(change: TripChange, booking: BookingRow, ending: 
   // The trip's end brings this date forward. It stands if the driver moves the trip or withdraws it with its series.
   const earningDueAt = findEarningsDue(findAutoCompleteTime(change.trip));
   await updateBooking(db, booking, { earningCents: settlement.earningCents, earningDueAt });
-  if (booking.earningState === 'booked' || booking.earningCents === 0) await moveEarning(db, booking, 'upcoming', at);
+  const state = findRideEndState({ ...settlement, wasStarted: change.trip.status === 'started' });
+  if (booking.earningState === 'booked' || booking.earningCents === 0) await moveEarning(db, booking, state, at);
   await oweRefund(change, booking, settlement.refundCents);
   change.reseated.push(booking);
   return settlement.refundCents;

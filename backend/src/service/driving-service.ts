@@ -2,7 +2,7 @@
 import type { TripAction } from '@carpool/domain/contracts/booking-contract';
 import { tripObstructed } from '@carpool/domain/refusals/booking-refusals';
 import { notAllowed } from '@carpool/domain/refusals/common-refusals';
-import { findEarningsDue } from '@carpool/domain/rules/cancellation-rules';
+import { findEarningsDue, findRideEndState } from '@carpool/domain/rules/cancellation-rules';
 import { UNFINISHED_STATUSES, findAutoCompleteTime, findTripObstacle } from '@carpool/domain/rules/driving-rules';
 import type { AppContext } from '../config/context';
 import { deleteClaims, updateBooking, type BookingRow } from '../dao/booking-dao';
@@ -37,13 +37,12 @@ export async function startTrip(app: AppContext, driverId: string, tripId: strin
   });
 }
 
-/** On a trip that was never started, two friends could collect a promo without driving, so that earning is held. */
 async function completeBooking(change: TripChange, booking: BookingRow, wasStarted: boolean): Promise<void> {
   const { db, at } = change;
   const rideInDoubt = !wasStarted && !booking.driverNoShow && !booking.passengerNoShow;
   await updateBooking(db, booking, { status: 'completed', completedAt: at, rideInDoubt });
-  const isSuspect = !wasStarted && booking.promoCode !== null && booking.earningCents > 0;
-  if (booking.earningState === 'booked') await moveEarning(db, booking, isSuspect ? 'held' : 'upcoming', at);
+  if (booking.earningState === 'booked')
+    await moveEarning(db, booking, findRideEndState({ ...booking, wasStarted }), at);
   await reviseCredits(db, booking.passengerId, at);
 }
 

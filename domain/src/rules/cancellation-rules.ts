@@ -18,6 +18,15 @@ export function findEarningsDue(tripEndedAt: Date): Date {
   return addMs(tripEndedAt, EARNINGS_WAIT_MS);
 }
 
+/** On a trip that was never started, two friends could collect a promo without driving, so that earning is held. */
+export function findRideEndState(ride: {
+  wasStarted: boolean;
+  discountCents: number;
+  earningCents: number;
+}): 'held' | 'upcoming' {
+  return !ride.wasStarted && ride.discountCents > 0 && ride.earningCents > 0 ? 'held' : 'upcoming';
+}
+
 export function hasPickupMoved(booking: BookingFacts): boolean {
   return Math.abs(booking.pickupAt.getTime() - booking.promisedPickupAt.getTime()) > TOLERATED_MOVE_MS;
 }
