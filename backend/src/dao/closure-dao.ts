@@ -18,8 +18,9 @@ export async function eraseAccountRecords(db: Db, { id, contact, photoId }: User
     where: { id },
     data: { contact: null, name: '', photoId: null, prefs: [], isAgent: false, idStatus: 'none' },
   });
+  // Support may need to know in which car a passenger had an alert.
   await db.vehicle.updateMany({
-    where: { ownerId: id },
+    where: { ownerId: id, trips: { none: { safetyAlerts: { some: { userId: { not: id } } } } } },
     data: { make: '', model: '', colour: '', plate: '', removedAt: at },
   });
   await db.identityCheck.deleteMany({ where: { userId: id } });

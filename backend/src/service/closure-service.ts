@@ -7,10 +7,13 @@ import { inTransaction, type Db, type Tx } from '../dao/database';
 import { eraseMessagesOf } from '../dao/message-dao';
 import { deleteAlertsOf } from '../dao/route-alert-dao';
 import { endSeriesOf } from '../dao/series-dao';
+import { hasCarriedBetween } from '../dao/traveller-dao';
 import { findUser, updateUser, type UserRow } from '../dao/user-dao';
+import { runEachDue } from '../utils/due-work';
 import { cancelAllOfUser } from './cancellation-service';
 import { eraseSafetyRecords } from './safety-retention-service';
 import { endSessions } from './session-service';
+import { AFTER_TRIP_MS } from './traveller-service';
 
 function findNextTry(app: AppContext): Date {
   return addMs(app.clock.now(), MINUTE_MS);
@@ -42,6 +45,9 @@ export async function settleAccount(app: AppContext, userId: string): Promise<vo
   const user = await findUser(app.db, userId);
   if (!user?.settleAt) return;
   await cancelAllOfUser(app, userId, user.deletedAt ? 'deletion' : 'suspension');
+  const now = app.clock.now();
+  // While a passenger can still send an SOS, it must name the driver and the car. The sweep comes back for the rest.
+  if (user.deletedAt && (await hasCarriedBetween(app.db, userId, addMs(now, -AFTER_TRIP_MS), now))) return;
   await inTransaction(app, async ({ db }) => {
     if (user.deletedAt) await erasePersonalData(db, user, user.deletedAt);
     await updateUser(db, userId, { settleAt: null });
@@ -55,6 +61,5 @@ export async function deleteAccount(app: AppContext, userId: string): Promise<vo
 
 export async function settleOverdueAccounts(app: AppContext): Promise<number> {
   const userIds = await claimUnsettledUsers(app.db, app.clock.now(), findNextTry(app));
-  for (const userId of userIds) await settleAccount(app, userId);
-  return userIds.length;
+  return runEachDue(app, userIds, (userId) => settleAccount(app, userId));
 }

@@ -12,6 +12,7 @@ const BATCH_SIZE = 500;
 const MAX_LISTED = 5;
 const SUBJECT: Text = { en: 'News on Carpool', fr: 'Du nouveau sur Carpool' };
 const SUPPORT: Text = { en: 'Support', fr: 'Soutien' };
+const FORMER_MEMBER: Text = { en: 'Former member', fr: 'Ancien membre' };
 const COLON: Text = { en: ': ', fr: ' : ' };
 
 function countTexts(count: number): Text {
@@ -24,7 +25,7 @@ const countOthers = (count: number): Text => ({ en: `…and ${count} more.`, fr:
 function nameThread({ otherName, ride }: Notice, language: Language): string {
   if (!ride) return otherName ?? SUPPORT[language];
   const { pickup, dropoff, pickupAt } = toRide(ride, language);
-  return `${otherName} (${pickup.city} → ${dropoff.city}, ${pickupAt.slice(0, 10)})`;
+  return `${otherName || FORMER_MEMBER[language]} (${pickup.city} → ${dropoff.city}, ${pickupAt.slice(0, 10)})`;
 }
 
 /** What was written stays in the app: an SMS from us must not carry a stranger's words or links. */

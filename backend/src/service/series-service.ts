@@ -12,6 +12,7 @@ import * as dao from '../dao/series-dao';
 import { lockSchedule, withdrawTrips } from '../dao/trip-dao';
 import { findUser } from '../dao/user-dao';
 import { requirePlace, toPlace } from '../geo/place-catalogue';
+import { runEachDue } from '../utils/due-work';
 import { checkOffer } from './offer-service';
 import { fillSeries, listDepartures, lockSeriesTrips, type SeriesTrips } from './series-trip-service';
 import { checkDate, getOriginZone } from './timetable-service';
@@ -119,6 +120,7 @@ async function extendOneSeries(db: Db, id: string, driverId: string, now: Date):
 export async function extendDueSeries(app: AppContext): Promise<number> {
   const now = app.clock.now();
   const due = await dao.findDueSeries(app.db, now, BATCH_SIZE);
-  for (const { id, driverId } of due) await inTransaction(app, ({ db }) => extendOneSeries(db, id, driverId, now));
-  return due.length;
+  return runEachDue(app, due, ({ id, driverId }) =>
+    inTransaction(app, ({ db }) => extendOneSeries(db, id, driverId, now)),
+  );
 }
