@@ -1,8 +1,11 @@
 // Search, Trip detail and Publish on a phone.
-import { listMyTripsContract } from '@carpool/domain/contracts/booking-contract';
+import { cancelTripContract, listMyTripsContract } from '@carpool/domain/contracts/booking-contract';
+import { readClockContract } from '@carpool/domain/contracts/sandbox-contract';
 import { updateMeContract } from '@carpool/domain/contracts/user-contract';
 import { addVehicleContract } from '@carpool/domain/contracts/vehicle-contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import * as Location from 'expo-location';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
@@ -98,4 +101,21 @@ test('a trip is published with a typed price and a time from the phone’s own p
     { seatPriceCents: 1250, seatsTotal: 2, departAt: expect.stringContaining('T17:30') },
   ]);
   expect(await screen.findByText('Edit this trip')).toBeOnTheScreen();
+});
+
+test('a refused trip can be sent again unchanged, once what stood in its way is gone', async () => {
+  const driver = await sandbox.createUser();
+  const { now } = await driver.call(readClockContract, {});
+  const trip = await publishTrip(driver, { date: format(addDays(now, 1), 'yyyy-MM-dd') });
+  await renderApp(driver);
+  await press('Publish', 'tab');
+  await choosePlace(/^From,/, 'sherbrooke', 'Sherbrooke, QC');
+  await choosePlace(/^To,/, 'granby', 'Granby, QC');
+  await screen.findByLabelText('Price per seat');
+  await press('Publish trip');
+  expect(await screen.findByText(/This overlaps your trip/)).toBeOnTheScreen();
+
+  await driver.call(cancelTripContract, trip);
+  await press('Publish trip');
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('DriverTrip'));
 });
