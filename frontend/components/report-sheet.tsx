@@ -24,12 +24,13 @@ interface ReportSheetProps {
 
 function ReportForm({ person, message, onClose }: Omit<ReportSheetProps, 'open'>): ReactElement {
   const { t } = useI18n();
-  const { control, submit, isSubmitting, failure } = useReportForm(person.id, message, onClose);
+  const { control, submit, isSubmitting, failure, formState } = useReportForm(person.id, message, onClose);
   const { field } = useController({ control, name: 'reason' });
   return (
     <Sheet
       open
       title={message ? t('chat.report.message') : t('chat.report.person', { name: person.name })}
+      hasChanges={formState.dirtyFields.note}
       onClose={onClose}
       footer={
         <>

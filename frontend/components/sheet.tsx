@@ -1,11 +1,11 @@
 // A panel that rises from the bottom, clear of the keyboard and the home bar.
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '@/src/i18n/i18n';
 import { cx } from '@/src/utils/class-names';
-import { IconButton } from './button';
+import { Button, IconButton } from './button';
 import { Text } from './text';
 
 interface SheetProps {
@@ -16,13 +16,36 @@ interface SheetProps {
   tall?: boolean;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** Closing would lose what was typed, so it asks first. */
+  hasChanges?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ open, title, onClose, tall, footer, children }: SheetProps): ReactElement | null {
+/** Asked inside the sheet, which would cover the app's dialog. */
+function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <View role="alert" className="gap-2">
+      <Text variant="heading">{t('common.discard.title')}</Text>
+      <Text tone="muted" className="pb-1">
+        {t('common.discard.message')}
+      </Text>
+      <Button variant="emergency" label={t('common.discard.yes')} onPress={onDiscard} />
+      <Button variant="outline" label={t('common.discard.no')} onPress={onKeep} />
+    </View>
+  );
+}
+
+export function Sheet({ open, ...props }: SheetProps): ReactElement | null {
+  return open ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, tall, footer, hasChanges, children }: Omit<SheetProps, 'open'>): ReactElement {
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
-  if (!open) return null;
+  const [isAsking, setAsking] = useState(false);
+  const close = hasChanges ? () => setAsking(!isAsking) : onClose;
+  const bottom = isAsking ? <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} /> : footer;
   return (
     <Modal
       transparent
@@ -30,9 +53,9 @@ export function Sheet({ open, title, onClose, tall, footer, children }: SheetPro
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
-      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={onClose} />
+      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={close} />
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
@@ -46,12 +69,12 @@ export function Sheet({ open, title, onClose, tall, footer, children }: SheetPro
             <Text variant="heading" headingLevel={1} className="flex-1">
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} tone="muted" onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} tone="muted" onPress={close} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-1">
             {children}
           </ScrollView>
-          {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
+          {bottom ? <View className="gap-2 border-t border-line px-5 py-3">{bottom}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -54,6 +54,7 @@ export function CardSheet({ submitLabel, onCard, onClose, children }: CardSheetP
     <Sheet
       open
       title={t('wallet.cards.add')}
+      hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton label={submitLabel} form={form} />}
     >

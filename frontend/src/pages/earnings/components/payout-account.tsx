@@ -24,7 +24,7 @@ function AccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = usePayoutAccountForm(onClose);
   const footer = <SubmitButton label={t('wallet.account.save')} form={form} />;
   return (
-    <Sheet open title={t('wallet.account.title')} onClose={onClose} footer={footer}>
+    <Sheet open title={t('wallet.account.title')} hasChanges={form.formState.isDirty} onClose={onClose} footer={footer}>
       <Text variant="small" tone="muted">
         {t('wallet.account.whereToFind')}
       </Text>
