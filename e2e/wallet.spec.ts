@@ -31,6 +31,10 @@ test('a driver runs a trip and is paid out, after a failed payout that says why'
   await expect(amount(page, 'Due, $40.00')).toBeVisible();
   await expect(page.getByRole('radio', { name: /\$40\.00/ })).toBeVisible();
 
+  await page.goto('/app/delete-account');
+  await expect(page.getByRole('alert')).toContainText('We have no way to pay you $40.00');
+  await button(page, 'Go to Earnings').click();
+
   await button(page, 'Set up payouts').click();
   await enterAccount(page, '12');
   await expect(page.getByRole('alert')).toHaveText('This number has 7 to 12 digits.');
@@ -68,6 +72,9 @@ test('a card is checked, saved and removed', async ({ sandbox, openAs }) => {
   await enterCard(page, '4242 4242 4242 4241', 'Save card');
   await expect(page.getByRole('alert')).toHaveText('Check the card number: a digit is wrong or missing.');
   await expectAccessible(page);
+  await button(page, 'Close').click();
+  await expect(text(page, 'What you typed will be lost.')).toBeVisible();
+  await button(page, 'Keep editing').click();
   await page.getByLabel('Card number').fill('4242424242424242');
   await button(page, 'Save card').click();
   await expect(text(page, 'Expires 04/40')).toBeVisible();

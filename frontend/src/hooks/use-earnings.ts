@@ -42,6 +42,15 @@ export function useEarnings(): EarningsState {
   };
 }
 
+/** What a driver has earned and not received, and whether it has a working account to go to. */
+export function useUnpaidEarnings(): { cents: number; isPayable: boolean } {
+  const { data } = useQuery({ ...earningsQuery, refetchOnMount: 'always' });
+  return {
+    cents: data?.balanceCents ?? 0,
+    isPayable: data?.hasPayoutAccount === true && data.payouts[0]?.status !== 'failed',
+  };
+}
+
 export function usePayoutAccountForm(onSaved: () => void): SchemaForm<BankEntry> {
   const { t } = useI18n();
   return useSchemaForm(bankEntrySchema, { transit: '', institution: '', account: '' }, async (entry) => {

@@ -172,8 +172,10 @@ export const account = {
       label: 'Payment records are kept',
       hint: 'Without your name. Strikes return if you sign up again; the welcome bonus does not.',
     },
-    payouts:
-      'Money that you have earned is still paid out if you have a payout account. Set one up first if you don’t.',
+    stillPaid: 'The %{amount} that you have earned will still go to your payout account.',
+    unpaid: 'We have no way to pay you %{amount}',
+    unpaidHint: 'Set up a payout account that works first. You can’t add one after your account is deleted.',
+    seeEarnings: 'Go to Earnings',
     action: 'Delete my account',
     question: 'Delete your account?',
     final: 'This can’t be undone.',

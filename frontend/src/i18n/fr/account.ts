@@ -175,8 +175,10 @@ export const account: typeof english = {
       label: 'Les registres de paiement restent',
       hint: 'Sans votre nom. Si vous revenez, vos avertissements reviennent, mais pas la prime de bienvenue.',
     },
-    payouts:
-      'L’argent gagné vous est tout de même versé si vous avez un compte de versement. Sinon, ajoutez-en un d’abord.',
+    stillPaid: 'Vos gains de %{amount} iront tout de même à votre compte de versement.',
+    unpaid: 'Nous ne pouvons pas vous verser %{amount}',
+    unpaidHint: 'Ajoutez d’abord un compte de versement valide. Ce sera impossible après la suppression.',
+    seeEarnings: 'Voir mes gains',
     action: 'Supprimer mon compte',
     question: 'Supprimer votre compte?',
     final: 'Cette action est irréversible.',
