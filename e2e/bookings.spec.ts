@@ -2,6 +2,7 @@
 import { getBookingContract } from '@carpool/domain/contracts/booking-contract';
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
 import { advanceTo, bookSeat, confirmSeat, readIntents } from '../backend/harness/booking-fixtures';
+import { findDateAhead, publishTrip } from '../backend/harness/trip-fixtures';
 import { amount, button, setUpRide, sheetButton, text } from './booking-steps';
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -23,6 +24,23 @@ test('check 7: a declined request is released, and the passenger sees it at once
   await expect(text(riding, 'Reason: No room left')).toBeVisible();
   await expect.poll(() => readIntents(passenger)).toMatchObject([{ capturedCents: 0, released: true }]);
   await expectAccessible(riding);
+});
+
+test('a request on a distant trip is counted on the tab and comes first in Trips', async ({ sandbox, openAs }) => {
+  const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7], until: await findDateAhead(await sandbox.createUser(), 40) };
+  const { driver, passenger } = await setUpRide(sandbox, { repeat });
+  const distant = await publishTrip(driver, { date: await findDateAhead(driver, 45) });
+  const page = await openAs(driver, '/app/trips');
+  await expect(button(page, 'Manage').first()).toBeVisible();
+
+  await bookSeat(passenger, distant);
+  await expect(page.getByRole('tab', { name: 'Trips, 1 request to answer' })).toBeVisible();
+  await expect(button(page, 'Answer')).toBeInViewport();
+  await button(page, 'Answer').click();
+  await button(page, 'Accept').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Trips', exact: true })).toBeVisible();
+  await expect(button(page, 'Answer')).toBeHidden();
 });
 
 test('when the card fails on acceptance, both sides are told', async ({ sandbox, openAs }) => {

@@ -1,11 +1,12 @@
 // Trips as their driver runs them: their status, and the driver's own lists.
+import type { DrivenList } from '@carpool/domain/contracts/booking-contract';
 import type { TripStatus } from '@carpool/domain/contracts/trip-contract';
 import { AUTO_COMPLETE_MS, UNFINISHED_STATUSES } from '@carpool/domain/rules/driving-rules';
 import { addMs } from '@carpool/domain/utils/duration';
 import type { Prisma } from '../generated/client';
 import { TRIP_SUMMARY } from './booking-dao';
 import type { Db } from './database';
-import { queryPage, toPage, toTimeCursor, type Page, type Paging } from './paging';
+import { queryPage, toPage, toTimeCursor, type Page } from './paging';
 
 const UNFINISHED = { status: { in: UNFINISHED_STATUSES } };
 const DUE_BATCH = 50;
@@ -63,14 +64,18 @@ export async function findDrivenTrip(db: Db, driverId: string, id: string): Prom
   return (await db.trip.findFirst({ where: { id, driverId }, select: DRIVEN })) as DrivenTripRow | null;
 }
 
+const DRIVEN_LISTS: Record<DrivenList['when'], Prisma.TripWhereInput> = {
+  upcoming: UNFINISHED,
+  waiting: { ...UNFINISHED, bookings: { some: { status: 'requested' } } },
+  past: { status: { in: ['completed', 'cancelled'] } },
+};
+
 export async function findDrivenPage(
   db: Db,
   driverId: string,
-  upcoming: boolean,
-  paging: Paging,
+  { when, ...paging }: DrivenList,
 ): Promise<Page<DrivenTripRow>> {
-  const where = { driverId, status: upcoming ? UNFINISHED.status : { in: ['completed', 'cancelled'] } };
-  const query = queryPage(where, 'departAt', upcoming ? 'asc' : 'desc', paging);
+  const query = queryPage({ driverId, ...DRIVEN_LISTS[when] }, 'departAt', when === 'past' ? 'desc' : 'asc', paging);
   const rows = (await db.trip.findMany({ ...query, select: DRIVEN })) as DrivenTripRow[];
   return toPage(rows, paging.limit, (row) => toTimeCursor(row.departAt, row.id));
 }

@@ -32,10 +32,10 @@ export async function listMyBookings(
 export async function listMyTrips(
   app: AppContext,
   userId: string,
-  list: contracts.TripList,
+  list: contracts.DrivenList,
   language: Language,
 ): Promise<ReplyOf<typeof contracts.listMyTripsContract>> {
-  const { rows, nextCursor } = await findDrivenPage(app.db, userId, list.when === 'upcoming', list);
+  const { rows, nextCursor } = await findDrivenPage(app.db, userId, list);
   return { trips: rows.map((row) => toDrivenTrip(row, language, app.clock.now())), nextCursor };
 }
 

@@ -229,11 +229,15 @@ const drivenTripSchema = tripSummarySchema.extend({
 });
 export type DrivenTrip = z.infer<typeof drivenTripSchema>;
 
+/** Waiting is the upcoming trips that have a request to answer, however far ahead they leave. */
+const drivenListSchema = tripListSchema.extend({ when: z.enum(['upcoming', 'waiting', 'past']).default('upcoming') });
+export type DrivenList = z.infer<typeof drivenListSchema>;
+
 export const listMyTripsContract = defineContract({
   method: 'GET',
   path: '/me/trips',
   summary: 'The user’s trips as a driver',
-  input: tripListSchema,
+  input: drivenListSchema,
   output: z.object({ trips: z.array(drivenTripSchema), nextCursor: z.string().nullable() }),
 });
 

@@ -4,6 +4,7 @@ import {
   listMyBookingsContract,
   listMyTripsContract,
   type BookingDetail,
+  type DrivenList,
   type DrivenTrip,
   type TripList,
 } from '@carpool/domain/contracts/booking-contract';
@@ -52,5 +53,5 @@ function afterEachPage<Page>(query: PagedQuery<Page>, store: (page: Page) => voi
 export const myBookingsQuery = (when: When): PagedQuery<MyBookings> =>
   afterEachPage(pagesOf(listMyBookingsContract, { when }), ({ bookings }) => bookings.forEach(storeBooking));
 
-export const myTripsQuery = (when: When): PagedQuery<MyTrips> =>
+export const myTripsQuery = (when: DrivenList['when']): PagedQuery<MyTrips> =>
   afterEachPage(pagesOf(listMyTripsContract, { when }), ({ trips }) => trips.forEach(storeDrivenTrip));

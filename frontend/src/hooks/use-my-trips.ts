@@ -1,4 +1,5 @@
 // The Trips tab: which list is showing, and all four lists, so that each is there offline.
+import type { DrivenTrip } from '@carpool/domain/contracts/booking-contract';
 import type { Role } from '@carpool/domain/contracts/user-contract';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -12,9 +13,18 @@ interface MyTripsState {
   show: (role: Role, when: When) => void;
   bookings: UseInfiniteQueryResult<InfiniteData<MyBookings>>;
   trips: UseInfiniteQueryResult<InfiniteData<MyTrips>>;
+  /** The driver's list as shown: trips with a request to answer come first. */
+  driven: DrivenTrip[];
   /** Requests that wait for this user's answer. */
   requestCount: number;
   refresh: () => Promise<void>;
+}
+
+const listTrips = (data?: InfiniteData<MyTrips>): DrivenTrip[] => data?.pages.flatMap((page) => page.trips) ?? [];
+
+export function useWaitingTrips(): { waiting: DrivenTrip[]; requestCount: number } {
+  const waiting = listTrips(useInfiniteQuery(myTripsQuery('waiting')).data);
+  return { waiting, requestCount: waiting.reduce((sum, trip) => sum + trip.requestCount, 0) };
 }
 
 export function useMyTrips(): MyTripsState {
@@ -27,8 +37,9 @@ export function useMyTrips(): MyTripsState {
   };
   const trips = { upcoming: useInfiniteQuery(myTripsQuery('upcoming')), past: useInfiniteQuery(myTripsQuery('past')) };
 
-  const toDrive = trips.upcoming.data?.pages.flatMap((page) => page.trips) ?? [];
-  const requestCount = toDrive.reduce((sum, trip) => sum + trip.requestCount, 0);
+  const { waiting, requestCount } = useWaitingTrips();
+  const others = listTrips(trips.upcoming.data).filter((trip) => !waiting.some(({ id }) => id === trip.id));
+  const toDrive = [...waiting, ...others];
   const hasRides = Boolean(bookings.upcoming.data?.pages[0]?.bookings.length);
   // Until a tab is tapped, the side with something ahead shows, and it stays when its last trip is cancelled.
   const busyRole = hasRides ? 'passenger' : toDrive.length > 0 ? 'driver' : usualRole;
@@ -40,6 +51,7 @@ export function useMyTrips(): MyTripsState {
     show: (role, when) => setChosen({ role, when }),
     bookings: bookings[when],
     trips: trips[when],
+    driven: when === 'upcoming' ? toDrive : listTrips(trips.past.data),
     requestCount,
     refresh: refreshBookings,
   };

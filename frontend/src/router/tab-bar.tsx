@@ -1,4 +1,4 @@
-// The five tabs at the bottom, with the Inbox's unread count.
+// The five tabs at the bottom, with counts of the requests to answer and the unread messages.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -12,6 +12,7 @@ import { Icon, type LucideIcon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { useUnreadTotal } from '../hooks/use-chat';
+import { useWaitingTrips } from '../hooks/use-my-trips';
 import { useI18n } from '../i18n/i18n';
 import { cx } from '../utils/class-names';
 import type { TabParams } from './routes';
@@ -26,25 +27,29 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useI18n();
-  const unread = useUnreadTotal();
+  const [unread, { requestCount }] = [useUnreadTotal(), useWaitingTrips()];
+  const badges: Partial<Record<keyof TabParams, { count: number; label: string }>> = {
+    Trips: { count: requestCount, label: t('booking.trips.toAnswer', { count: requestCount }) },
+    Inbox: { count: unread, label: t('common.unread', { count: unread }) },
+  };
   return (
     <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;
         const selected = index === state.index;
-        const [tab, count] = [t(`common.tabs.${name}`), name === 'Inbox' ? unread : 0];
+        const [tab, badge] = [t(`common.tabs.${name}`), badges[name]];
         return (
           <Tappable
             key={name}
             role="tab"
             aria-selected={selected}
-            aria-label={count ? t('common.unreadTab', { tab, count }) : tab}
+            aria-label={badge?.count ? `${tab}, ${badge.label}` : tab}
             className="flex-1 items-center gap-0.5 py-2"
             onPress={() => navigation.navigate(name)}
           >
             <View className={cx('h-8 w-14 items-center justify-center rounded-full', selected && 'bg-green-tint')}>
               <Icon icon={TAB_ICONS[name]} tone={selected ? 'green' : 'muted'} size={22} />
-              <CountBadge count={count} className="absolute -top-1 left-8" />
+              <CountBadge count={badge?.count ?? 0} className="absolute -top-1 left-8" />
             </View>
             <Text
               variant="caption"

@@ -3,7 +3,7 @@
 export const common = {
   appName: 'Carpool',
   tabs: { Search: 'Search', Trips: 'Trips', Publish: 'Publish', Inbox: 'Inbox', Profile: 'Profile' },
-  unreadTab: '%{tab}, %{count} unread',
+  unread: '%{count} unread',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

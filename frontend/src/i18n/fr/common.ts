@@ -4,7 +4,7 @@ import type { common as english } from '../en/common';
 export const common: typeof english = {
   appName: 'Carpool',
   tabs: { Search: 'Chercher', Trips: 'Trajets', Publish: 'Publier', Inbox: 'Messages', Profile: 'Profil' },
-  unreadTab: '%{tab}, %{count} à lire',
+  unread: '%{count} à lire',
   back: 'Retour',
   close: 'Fermer',
   cancel: 'Annuler',

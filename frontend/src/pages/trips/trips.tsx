@@ -36,11 +36,11 @@ function NoTrips({ role, when }: { role: Role; when: 'upcoming' | 'past' }): Rea
 
 export function TripsPage(): ReactElement {
   const { t } = useI18n();
-  const { role, when, show, bookings, trips, requestCount, refresh } = useMyTrips();
+  const { role, when, show, bookings, trips, driven, requestCount, refresh } = useMyTrips();
   const query = role === 'driver' ? trips : bookings;
   const cards =
     role === 'driver'
-      ? trips.data?.pages.flatMap((page) => page.trips.map((trip) => <DrivenTripCard key={trip.id} trip={trip} />))
+      ? driven.map((trip) => <DrivenTripCard key={trip.id} trip={trip} />)
       : bookings.data?.pages.flatMap((page) => page.bookings.map((one) => <BookingCard key={one.id} booking={one} />));
   return (
     <Screen title={t('common.tabs.Trips')} onRefresh={refresh}>

@@ -45,7 +45,7 @@ export function ThreadRow({ row, today, onPress }: ThreadRowProps): ReactElement
   const name = nameThread(thread, i18n);
   const about = ride ? `${nameRide(ride)} · ${i18n.format.date(ride.pickupAt)}` : i18n.t('chat.supportHours');
   const preview = toPreview(row, useMe().id, i18n);
-  const heading = unread > 0 ? i18n.t('common.unreadTab', { tab: name, count: unread }) : name;
+  const heading = unread > 0 ? `${name}, ${i18n.t('common.unread', { count: unread })}` : name;
   return (
     <Card aria-label={`${heading}, ${about}, ${preview.text}`} className="flex-row items-center p-3" onPress={onPress}>
       {other ? <Avatar person={other} /> : <IconTile icon={Headset} tone="blue" size={48} round />}
