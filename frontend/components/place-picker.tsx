@@ -24,6 +24,16 @@ import { Sheet } from './sheet';
 import { Spinner } from './spinner';
 
 const MAX_TYPED_LENGTH = 100;
+/** Offered before anything is typed, so that a first search needs no keyboard. */
+const BIG_CITY_IDS = [
+  'toronto-on',
+  'montreal-qc',
+  'vancouver-bc',
+  'calgary-ab',
+  'ottawa-on',
+  'edmonton-ab',
+  'quebec-qc',
+];
 const KIND_TILES: Record<Place['kind'], { icon: LucideIcon; tone: Tone }> = {
   city: { icon: Building2, tone: 'green' },
   neighbourhood: { icon: House, tone: 'purple' },
@@ -74,10 +84,11 @@ function PositionRow({ picker: { locating, choosePosition } }: { picker: Picker 
   );
 }
 
-function RecentRow({ placeId, picker }: { placeId: string; picker: Picker }): ReactElement | null {
+function ShortcutRow({ placeId, picker }: { placeId: string; picker: Picker }): ReactElement | null {
   const place = usePlace(placeId);
   if (!place) return null;
-  return <MenuRow icon={History} tone="grey" label={place.label} onPress={() => picker.choose(place)} />;
+  const tile = picker.recentIds.includes(placeId) ? ({ icon: History, tone: 'grey' } as const) : KIND_TILES.city;
+  return <MenuRow {...tile} label={place.label} onPress={() => picker.choose(place)} />;
 }
 
 interface PlacePickerProps {
@@ -116,8 +127,8 @@ export function PlacePicker({ title, offerPosition, onChoose, onClose }: PlacePi
         ) : (
           <>
             {offerPosition && <PositionRow picker={picker} />}
-            {picker.recentIds.map((placeId) => (
-              <RecentRow key={placeId} placeId={placeId} picker={picker} />
+            {[...new Set([...picker.recentIds, ...BIG_CITY_IDS])].map((placeId) => (
+              <ShortcutRow key={placeId} placeId={placeId} picker={picker} />
             ))}
           </>
         )}
