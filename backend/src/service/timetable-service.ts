@@ -61,7 +61,7 @@ export async function fitTrips<Trip extends Timetable>(
     if (!clash) fitted.push(trip);
     else if (onOverlap === 'refuse') {
       const { timeZone } = requirePlace(clash.originId);
-      throw tripsOverlap(`${toLocalDate(clash.departAt, timeZone)} ${toLocalTime(clash.departAt, timeZone)}`);
+      throw tripsOverlap(toLocalDate(clash.departAt, timeZone), toLocalTime(clash.departAt, timeZone));
     }
   }
   return fitted;

@@ -62,12 +62,15 @@ export const emptySeries = (field: string): Refusal =>
     fr: 'Aucun des jours choisis ne précède cette date de fin.',
   });
 
-/** `localTime` is the other trip's departure, as `YYYY-MM-DD HH:mm`. */
-export const tripsOverlap = (localTime: string): Refusal =>
-  new Refusal(409, 'trips_overlap', {
-    en: `This overlaps your trip of ${localTime}.`,
-    fr: `Ce trajet chevauche votre trajet du ${localTime}.`,
+/** Takes the other trip's local departure, as `YYYY-MM-DD` and `HH:mm`. */
+export function tripsOverlap(date: string, time: string): Refusal {
+  const describe = (locale: string): string =>
+    new Date(`${date}T${time}Z`).toLocaleString(locale, { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' });
+  return new Refusal(409, 'trips_overlap', {
+    en: `This overlaps your trip on ${describe('en-CA')}, so choose another time.`,
+    fr: `Ce trajet chevauche celui du ${describe('fr-CA')}. Choisissez une autre heure.`,
   });
+}
 
 export const tripHasBookings = (): Refusal =>
   new Refusal(409, 'trip_has_bookings', {
