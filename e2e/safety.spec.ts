@@ -76,7 +76,7 @@ test('a contact follows the link signed out, sees an SOS, and loses it when shar
   await app.getByLabel('Name').fill('Maman');
   await app.getByLabel('Phone number or e-mail').fill('(514) 555 0142');
   await app.getByRole('button', { name: 'Add contact' }).click();
-  await expect(app.getByText('+15145550142')).toBeVisible();
+  await expect(app.getByText('514 555-0142')).toBeVisible();
   await expectAccessible(app);
   await app.getByRole('button', { name: 'Back' }).click();
   await app.getByRole('button', { name: 'Share with contacts' }).click();

@@ -30,6 +30,8 @@ export interface Formats {
   distance: (km: number) => string;
   /** To one decimal. */
   decimal: (value: number) => string;
+  /** `+15145550142` as `514 555-0142`. E-mail addresses and other countries' numbers stay as they are. */
+  contact: (contact: string) => string;
 }
 
 const keepTogether = (text: string): string => text.replaceAll(' ', '\u00a0');
@@ -61,5 +63,6 @@ export function createFormats(language: Language): Formats {
     duration: formatDuration,
     distance: (km) => keepTogether(`${localise(String(km < 10 ? Math.round(km * 10) / 10 : Math.round(km)))} km`),
     decimal: (value) => localise(value.toFixed(1)),
+    contact: (contact) => contact.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '$1\u00a0$2-$3'),
   };
 }

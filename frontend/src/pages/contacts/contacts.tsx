@@ -14,7 +14,7 @@ import { useI18n } from '@/src/i18n/i18n';
 import { ContactForm } from './components/contact-form';
 
 export function ContactsPage(): ReactElement {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const query = useContacts();
   const remove = useRemoveContact();
   return (
@@ -31,7 +31,7 @@ export function ContactsPage(): ReactElement {
                     icon={UserRound}
                     tone="blue"
                     label={contact.name}
-                    hint={contact.phoneOrEmail}
+                    hint={format.contact(contact.phoneOrEmail)}
                     trailing={
                       <IconButton
                         icon={Trash}

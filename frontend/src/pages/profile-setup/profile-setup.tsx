@@ -9,14 +9,14 @@ import { useI18n } from '@/src/i18n/i18n';
 import { ProfileFields } from '../edit-profile/components/profile-fields';
 
 export function ProfileSetupPage(): ReactElement {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const { contact } = useMe();
   const form = useProfileForm();
   const signOut = useSignOut();
   return (
     <Screen
       title={t('account.setup.title')}
-      subtitle={contact}
+      subtitle={format.contact(contact)}
       onBack={signOut.start}
       footer={<SubmitButton label={t('account.setup.next')} form={form} />}
     >

@@ -22,7 +22,7 @@ import { PROFILE_MENU } from './profile-menu';
 const ID_TONES: Record<IdStatus, Tone> = { none: 'amber', pending: 'amber', verified: 'green', failed: 'red' };
 
 export function ProfilePage(): ReactElement {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const me = useMe();
   const meQuery = useMeQuery();
   const navigation = useAppNavigation();
@@ -76,7 +76,7 @@ export function ProfilePage(): ReactElement {
         onPress={signOut.start}
       />
       <Text variant="small" tone="muted" className="text-center">
-        {t('account.profile.signedInAs', { contact: me.contact })}
+        {t('account.profile.signedInAs', { contact: format.contact(me.contact) })}
       </Text>
     </Screen>
   );

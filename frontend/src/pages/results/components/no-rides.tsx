@@ -16,7 +16,7 @@ import type { Journey } from '@/src/store/recent-store';
 import { countFilters, NO_FILTERS } from '@/src/utils/search-filters';
 
 function AlertOffer({ journey: { from, to, date, seats } }: { journey: Journey }): ReactElement {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const { contact } = useMe();
   const { query, save } = useRouteAlerts();
   const isSaved = query.data?.alerts.some(
@@ -25,7 +25,11 @@ function AlertOffer({ journey: { from, to, date, seats } }: { journey: Journey }
   if (isSaved) {
     return (
       <View role="status" className="w-80 max-w-full">
-        <Notice icon={BellRing} title={t('search.alerts.saved')} message={t('search.alerts.savedHint', { contact })} />
+        <Notice
+          icon={BellRing}
+          title={t('search.alerts.saved')}
+          message={t('search.alerts.savedHint', { contact: format.contact(contact) })}
+        />
       </View>
     );
   }
