@@ -12,6 +12,16 @@ const STYLE = {
   fontSize: '0.875rem',
 };
 
+const ACTION_STYLE = {
+  background: 'var(--primary)',
+  color: 'var(--on-primary)',
+  borderRadius: 22,
+  height: 44,
+  paddingInline: 16,
+  fontSize: '0.875rem',
+  fontWeight: 600,
+};
+
 export function Toasts(): ReactElement {
   // Under the title bar, so that Back stays in reach.
   return (
@@ -21,7 +31,7 @@ export function Toasts(): ReactElement {
       position="top-center"
       offset={{ top: 64 }}
       mobileOffset={{ top: 64 }}
-      toastOptions={{ style: STYLE }}
+      toastOptions={{ style: STYLE, actionButtonStyle: ACTION_STYLE }}
     />
   );
 }
