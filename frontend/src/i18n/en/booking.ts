@@ -48,6 +48,7 @@ export const booking = {
     code: 'Promo code',
     apply: 'Apply',
     add: 'Add a promo code',
+    haveCode: 'Have a promo code?',
     change: 'Change',
     saves: 'saves %{amount}',
     none: 'No promo',

@@ -61,7 +61,7 @@ export const publish = {
     withFee: 'Passengers see %{price}, fee included.',
   },
   noProfit: {
-    title: 'A full car would pass Québec’s no-profit limit',
+    title: 'A full car would exceed Québec’s no-profit limit',
     hint: 'There, passengers may pay %{limit} at most for this trip, together and with fees. That is %{price} a seat.',
     use: 'Set %{price}',
   },

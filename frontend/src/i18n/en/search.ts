@@ -110,7 +110,7 @@ export const search = {
     front: 'Seat %{seat}, front',
     back: 'Seat %{seat}, back',
     chosen: 'Yours',
-    free: 'Free',
+    free: 'Available',
     taken: 'Taken',
   },
   price: {

@@ -100,7 +100,7 @@ export const wallet = {
     noTripsTitle: 'Nothing earned yet',
     noTripsMessage: 'Publish a trip, and what your passengers chip in appears here.',
     noPayoutsTitle: 'No payouts yet',
-    noPayoutsMessage: 'What is due goes to your payout account by itself.',
+    noPayoutsMessage: 'What is due goes to your payout account automatically.',
     payoutStates: { pending: 'On its way', paid: 'Paid', failed: 'Failed' },
     failedTitle: 'Your last payout failed',
     failedMessage: '%{reason}. The %{amount} is back in your balance. Update your account to send it again.',

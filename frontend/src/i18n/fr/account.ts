@@ -173,7 +173,7 @@ export const account: typeof english = {
     },
     kept: {
       label: 'Les registres de paiement restent',
-      hint: 'Sans votre nom. Si vous revenez, vos avertissements reviennent, mais pas la prime de bienvenue.',
+      hint: 'Sans votre nom. Si vous vous réinscrivez, vous gardez vos avertissements et n’avez pas de nouvelle prime de bienvenue.',
     },
     stillPaid: 'Vos gains de %{amount} iront tout de même à votre compte de versement.',
     unpaid: 'Nous ne pouvons pas vous verser %{amount}',

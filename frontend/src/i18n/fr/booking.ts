@@ -49,15 +49,16 @@ export const booking: typeof english = {
     code: 'Code promo',
     apply: 'Appliquer',
     add: 'Ajouter un code promo',
+    haveCode: 'Vous avez un code?',
     change: 'Modifier',
     saves: 'économie de %{amount}',
     none: 'Aucune promotion',
   },
   terms: {
     freeUntil: 'Annulation gratuite jusqu’au %{time}',
-    afterwards: 'Ensuite, jusqu’à la moitié du prix des places est remboursée, sans les frais.',
+    afterwards: 'Ensuite, jusqu’à la moitié du prix des places est remboursée, mais pas les frais.',
     lateTitle: 'Ce trajet part dans moins de 24 heures',
-    late: 'Le retrait est gratuit tant que le conducteur n’a pas accepté. Ensuite, jusqu’à la moitié du prix des places est remboursée, sans les frais.',
+    late: 'Le retrait est gratuit tant que le conducteur n’a pas accepté. Ensuite, jusqu’à la moitié du prix des places est remboursée, mais pas les frais.',
   },
   confirmed: { requested: 'Demande envoyée', confirmed: 'Réservation confirmée', view: 'Voir les détails' },
   insurance: {

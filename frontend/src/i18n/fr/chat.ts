@@ -15,10 +15,10 @@ export const chat: typeof english = {
     action: 'Trouver un trajet',
   },
   preview: {
-    own: 'Vous : %{body}',
-    draft: 'Brouillon : %{body}',
-    pending: 'En attente : %{body}',
-    refused: 'Non envoyé : %{body}',
+    own: 'Vous\u00a0: %{body}',
+    draft: 'Brouillon\u00a0: %{body}',
+    pending: 'En attente\u00a0: %{body}',
+    refused: 'Non envoyé\u00a0: %{body}',
   },
   delivery: { pending: 'En attente', refused: 'Non envoyé', sent: 'Envoyé', read: 'Lu' },
   quick: {
@@ -78,7 +78,7 @@ export const chat: typeof english = {
     hint: 'Plus de messages, de réservations ni de résultats de recherche entre vous.',
     question: 'Bloquer %{name}?',
     consequence:
-      'Toute réservation demandée ou confirmée entre vous est annulée, comme si vous l’annuliez : les conditions de remboursement habituelles s’appliquent, et un conducteur qui retire un passager confirmé reçoit un avertissement.',
+      'Toute réservation demandée ou confirmée entre vous est annulée, comme si vous l’annuliez\u00a0: les conditions de remboursement habituelles s’appliquent, et un conducteur qui retire un passager confirmé reçoit un avertissement.',
     done: 'Vous avez bloqué %{name}',
     unblock: 'Débloquer',
     unblockPerson: 'Débloquer %{name}',

@@ -21,7 +21,7 @@ export const search: typeof english = {
   notAnAmount: 'Saisissez un montant, par exemple %{example}.',
   place: {
     labels: { from: 'Départ', stop: 'Arrêt', to: 'Arrivée' },
-    questions: { from: 'D’où partez-vous?', stop: 'Où arrêtez-vous?', to: 'Où allez-vous?' },
+    questions: { from: 'D’où partez-vous?', stop: 'Où vous arrêtez-vous?', to: 'Où allez-vous?' },
     kinds: { neighbourhood: 'Quartier', meeting: 'Point de rencontre', position: 'Votre position' },
     choose: 'Choisir un lieu',
     input: 'Ville ou point de rencontre',
@@ -100,7 +100,7 @@ export const search: typeof english = {
     unavailable: {
       open: 'Ce trajet n’est plus disponible',
       full: 'Ce trajet est complet',
-      started: 'Ce trajet est parti',
+      started: 'Ce trajet a déjà commencé',
       completed: 'Ce trajet est terminé',
       cancelled: 'Ce trajet a été annulé',
     },

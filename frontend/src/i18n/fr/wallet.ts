@@ -88,7 +88,7 @@ export const wallet: typeof english = {
     due: 'Dû',
     paid: 'Versé',
     rule: 'Les gains sont dus 24 heures après la fin d’un trajet.',
-    booked: 'Vos prochains trajets ajouteront %{amount} déjà réservés.',
+    booked: 'Les places déjà réservées vous rapporteront encore %{amount}.',
     held: 'Le soutien retient %{amount} le temps d’examiner un trajet.',
     byMonth: 'Par mois',
     earlier: 'Mois précédents',

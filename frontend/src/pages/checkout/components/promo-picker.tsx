@@ -29,6 +29,7 @@ function PromoSheet({ quote, choose, onClose }: PromoProps & { onClose: () => vo
   const apply = (): void => void (typed.trim() && pick(typed));
   const failure = choose.error ? describeError(choose.error) : undefined;
   const isTyped = choose.variables === typed;
+  const hasChoice = quote.promoCode !== null || quote.promos.some(({ reason }) => reason === null);
   return (
     <Sheet open title={t('booking.promo.title')} onClose={onClose}>
       <Input
@@ -58,22 +59,24 @@ function PromoSheet({ quote, choose, onClose }: PromoProps & { onClose: () => vo
         }
       />
       {!isTyped && <FailureNotice message={failure} />}
-      <RadioGroup label={t('wallet.rewards.wallet')}>
-        {quote.promos.map((promo) => {
-          const { name, title } = describePromo(promo, i18n);
-          const saving = t('booking.promo.saves', { amount: format.money(promo.discountCents) });
-          return promo.reason === null ? (
-            <RadioCard
-              key={promo.code}
-              label={name}
-              hint={`${title} · ${saving}`}
-              selected={promo.code === quote.promoCode}
-              onPress={() => pick(promo.code)}
-            />
-          ) : null;
-        })}
-        <RadioCard label={t('booking.promo.none')} selected={quote.promoCode === null} onPress={() => pick(null)} />
-      </RadioGroup>
+      {hasChoice && (
+        <RadioGroup label={t('wallet.rewards.wallet')}>
+          {quote.promos.map((promo) => {
+            const { name, title } = describePromo(promo, i18n);
+            const saving = t('booking.promo.saves', { amount: format.money(promo.discountCents) });
+            return promo.reason === null ? (
+              <RadioCard
+                key={promo.code}
+                label={name}
+                hint={`${title} · ${saving}`}
+                selected={promo.code === quote.promoCode}
+                onPress={() => pick(promo.code)}
+              />
+            ) : null;
+          })}
+          <RadioCard label={t('booking.promo.none')} selected={quote.promoCode === null} onPress={() => pick(null)} />
+        </RadioGroup>
+      )}
       {quote.promos.map((promo) => {
         const { name, title } = describePromo(promo, i18n);
         return promo.reason === null ? null : (
@@ -107,9 +110,16 @@ export function PromoPicker({ quote, choose, disabled }: PromoProps & { disabled
         onPress={() => setOpen(true)}
       >
         <Icon icon={TicketPercent} tone="green" />
-        <Text variant="label" tone="green" className="flex-1">
-          {name ?? t('booking.promo.add')}
-        </Text>
+        <View className="flex-1">
+          <Text variant="label" tone="green">
+            {name ?? t('booking.promo.add')}
+          </Text>
+          {name !== null && (
+            <Text variant="caption" tone="green" className="font-normal">
+              {t('booking.promo.haveCode')}
+            </Text>
+          )}
+        </View>
         {name !== null && (
           <Text variant="label" tone="green" className="underline">
             {t('booking.promo.change')}
