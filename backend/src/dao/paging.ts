@@ -1,10 +1,7 @@
 // Pages of lists that are ordered by a time and then an id. Any page costs the same, however long the list.
-import type { TimeCursor } from '@carpool/domain/contracts/booking-contract';
+import type { Paging } from '@carpool/domain/contracts/fields';
 
-export interface Paging {
-  limit: number;
-  cursor?: TimeCursor;
-}
+export type { Paging };
 
 interface PageQuery {
   where: object;

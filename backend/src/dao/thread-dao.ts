@@ -2,6 +2,7 @@
 import type { Ride, Thread } from '@carpool/domain/contracts/chat-contract';
 import { runPrepared, type Db, type Pool } from './database';
 import type { Members, Posted, Reader } from './message-dao';
+import type { Paging } from './paging';
 import type { PersonRow } from './user-dao';
 
 export interface RideRow extends Pick<Ride, 'bookingId' | 'status' | 'pickupAt'> {
@@ -59,9 +60,9 @@ export function findTripThreads(
   pool: Pool,
   userId: string,
   now: Date,
-  { cursor = ['infinity', userId], limit }: { cursor?: [lastAt: string, id: string]; limit: number },
+  { cursor, limit }: Paging,
 ): Promise<ThreadRow[]> {
-  return runPrepared(pool, FIND_TRIP_THREADS, [userId, now, ...cursor, limit]);
+  return runPrepared(pool, FIND_TRIP_THREADS, [userId, now, cursor?.at ?? 'infinity', cursor?.id ?? userId, limit]);
 }
 
 export async function insertSupportThread(db: Db, guestId: string, lastAt: Date): Promise<void> {

@@ -7,6 +7,7 @@ import type { Language } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
 import { findPayoutPage, findTripEarningPage } from '../dao/earnings-dao';
 import { findMonthTotals, type MonthTotal } from '../dao/ledger-dao';
+import type { Paging } from '../dao/paging';
 import { findUser } from '../dao/user-dao';
 import { requirePlace, toPlace } from '../geo/place-catalogue';
 import { toZonedIso } from '../utils/zoned-time';
@@ -18,7 +19,7 @@ const CHART_MONTHS = 12;
 export async function listPayouts(
   app: AppContext,
   driverId: string,
-  page: contracts.PageRequest,
+  page: Paging,
   language: Language,
 ): Promise<ReplyOf<typeof contracts.listPayoutsContract>> {
   const { rows, nextCursor } = await findPayoutPage(app.db, driverId, page);
@@ -33,7 +34,7 @@ export async function listPayouts(
 export async function listTripEarnings(
   app: AppContext,
   driverId: string,
-  page: contracts.PageRequest,
+  page: Paging,
   language: Language,
 ): Promise<ReplyOf<typeof contracts.listTripEarningsContract>> {
   const { rows, nextCursor } = await findTripEarningPage(app.db, driverId, page);

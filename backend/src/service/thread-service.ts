@@ -5,6 +5,7 @@ import { notFound } from '@carpool/domain/refusals/common-refusals';
 import type { Language } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
 import { findMessages, type PageQuery, type Reader } from '../dao/message-dao';
+import { toTimeCursor } from '../dao/paging';
 import { findSupportThread, findThread, findTripThreads, insertSupportThread, type ThreadRow } from '../dao/thread-dao';
 import { toMessage, toThread } from './thread-views';
 
@@ -27,7 +28,7 @@ export async function listThreads(
   const last = trips[page.limit - 1];
   return {
     threads: [...trips, ...support].map((row) => toThread(row, userId, language)),
-    nextCursor: last ? `${last.lastAt.toISOString()}_${last.id}` : null,
+    nextCursor: last ? toTimeCursor(last.lastAt, last.id) : null,
   };
 }
 

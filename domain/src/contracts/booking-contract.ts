@@ -1,8 +1,7 @@
 // A booking, what each side may do with it, and the lists behind Trips and Driver trip.
 import * as z from 'zod';
 import { byId, defineContract } from './contract';
-import { centsField, idField, instantField, textField } from './fields';
-import { pageSizeField } from './payment-contract';
+import { centsField, textField, timePagingSchema } from './fields';
 import { placeSchema } from './place-contract';
 import { tripSchema } from './trip-contract';
 import { ROLES, personSchema } from './user-contract';
@@ -186,19 +185,10 @@ export const confirmRideContract = defineContract({
   output: bookingDetailSchema,
 });
 
-/** The `nextCursor` of a list that is ordered by time. */
-export const timeCursorField = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([instantField, idField]))
-  .transform(([at, id]) => ({ at: new Date(at), id }));
-export type TimeCursor = z.output<typeof timeCursorField>;
-
 /** Upcoming is everything still live or under way, soonest first. Past is the rest, latest first. */
 const tripListSchema = z.object({
   when: z.enum(['upcoming', 'past']).default('upcoming'),
-  limit: pageSizeField,
-  cursor: timeCursorField.optional(),
+  ...timePagingSchema.shape,
 });
 export type TripList = z.infer<typeof tripListSchema>;
 

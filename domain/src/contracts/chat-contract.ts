@@ -4,7 +4,7 @@ import { MAX_MESSAGE_CHARACTERS, isBlank } from '../rules/message-rules';
 import { because } from '../utils/validation';
 import { bookingStatusSchema } from './booking-contract';
 import { byId, defineContract } from './contract';
-import { charactersField, idField, instantField, queryNumber } from './fields';
+import { charactersField, queryNumber, timePagingSchema } from './fields';
 import { placeSchema } from './place-contract';
 import { personSchema } from './user-contract';
 
@@ -98,14 +98,7 @@ export const listThreadsContract = defineContract({
   method: 'GET',
   path: '/threads',
   summary: 'The user’s threads, latest activity first; the first page always holds the support thread',
-  input: z.object({
-    limit: queryNumber(z.int().min(1).max(200)).default(50),
-    cursor: z
-      .string()
-      .transform((cursor) => cursor.split('_'))
-      .pipe(z.tuple([instantField, idField]))
-      .optional(),
-  }),
+  input: timePagingSchema.extend({ limit: queryNumber(z.int().min(1).max(200)).default(50) }),
   output: z.object({ threads: z.array(threadSchema), nextCursor: z.string().nullable() }),
 });
 

@@ -2,8 +2,7 @@
 import * as z from 'zod';
 import { bookingSchema, earningStateSchema, tripSummarySchema } from './booking-contract';
 import { byId, defineContract, nothing } from './contract';
-import { centsField, idField, lineField, textField } from './fields';
-import { pageSizeField } from './payment-contract';
+import { centsField, idField, lineField, pageSizeField, textField } from './fields';
 import { campaignSchema, promoCodeField, promoDraftSchema } from './promo-contract';
 import { tripSchema } from './trip-contract';
 import { personSchema, userSchema } from './user-contract';

@@ -1,8 +1,8 @@
 // A driver's balance, earnings and payouts.
 import * as z from 'zod';
-import { timeCursorField } from './booking-contract';
 import { defineContract, nothing } from './contract';
-import { pageSizeField, tokenField } from './payment-contract';
+import { timePagingSchema } from './fields';
+import { tokenField } from './payment-contract';
 import { placeSchema } from './place-contract';
 import { userSchema } from './user-contract';
 
@@ -55,9 +55,6 @@ const earningsSchema = z.object({
 });
 export type Earnings = z.infer<typeof earningsSchema>;
 
-const pageSchema = z.object({ limit: pageSizeField, cursor: timeCursorField.optional() });
-export type PageRequest = z.infer<typeof pageSchema>;
-
 export const getEarningsContract = defineContract({
   method: 'GET',
   path: '/earnings',
@@ -70,7 +67,7 @@ export const listPayoutsContract = defineContract({
   method: 'GET',
   path: '/earnings/payouts',
   summary: 'Payouts, newest first',
-  input: pageSchema,
+  input: timePagingSchema,
   output: z.object({ payouts: z.array(payoutSchema), nextCursor: z.string().nullable() }),
 });
 
@@ -78,7 +75,7 @@ export const listTripEarningsContract = defineContract({
   method: 'GET',
   path: '/earnings/trips',
   summary: 'Earnings by trip, newest first',
-  input: pageSchema,
+  input: timePagingSchema,
   output: z.object({ trips: z.array(tripEarningSchema), nextCursor: z.string().nullable() }),
 });
 

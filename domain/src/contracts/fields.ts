@@ -73,6 +73,20 @@ export function queryList<Schema extends z.ZodArray>(schema: Schema): z.ZodType<
   return z.preprocess(toList, schema) as z.ZodType<z.output<Schema>, z.input<Schema>>;
 }
 
+export const pageSizeField = queryNumber(z.int().min(1).max(100)).default(20);
+
+/** A page of a list that is ordered by time. `cursor` is the `nextCursor` of the page before. */
+export const timePagingSchema = z.object({
+  limit: pageSizeField,
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([instantField, idField]))
+    .transform(([at, id]) => ({ at: new Date(at), id }))
+    .optional(),
+});
+export type Paging = z.output<typeof timePagingSchema>;
+
 export const PREFERENCES = ['pets', 'smoking', 'luggage', 'quiet'] as const;
 export type Preference = (typeof PREFERENCES)[number];
 export const prefsField = z

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { because } from '../utils/validation';
 import { byId, defineContract, nothing } from './contract';
-import { idField, lineField, queryNumber } from './fields';
+import { idField, lineField, pageSizeField } from './fields';
 import { placeSchema } from './place-contract';
 
 export const MAX_CARDS = 10;
@@ -29,8 +29,6 @@ const NO_CARD_NUMBER = because({
 export const tokenField = lineField(255).min(1).refine(hasNoCardNumber, NO_CARD_NUMBER);
 /** How a receipt names the means of payment: "Visa •••• 4242", "Apple Pay". */
 export const paymentLabelField = lineField(40).refine(hasNoCardNumber, NO_CARD_NUMBER);
-
-export const pageSizeField = queryNumber(z.int().min(1).max(100)).default(20);
 
 /** What the app's card-token port returns for a new card. */
 const cardDraftSchema = z.object({

@@ -1,10 +1,8 @@
 // The stars and words that drivers and passengers give each other.
 import * as z from 'zod';
 import { because } from '../utils/validation';
-import { timeCursorField } from './booking-contract';
 import { byId, defineContract } from './contract';
-import { charactersField } from './fields';
-import { pageSizeField } from './payment-contract';
+import { charactersField, timePagingSchema } from './fields';
 import { personSchema, ROLES } from './user-contract';
 
 export const MAX_REVIEW_CHARACTERS = 500;
@@ -42,6 +40,6 @@ export const listReviewsContract = defineContract({
   method: 'GET',
   path: '/users/:id/reviews',
   summary: 'The reviews that a user has received, newest first',
-  input: byId.extend({ limit: pageSizeField, cursor: timeCursorField.optional() }),
+  input: byId.extend(timePagingSchema.shape),
   output: z.object({ reviews: z.array(reviewSchema), nextCursor: z.string().nullable() }),
 });

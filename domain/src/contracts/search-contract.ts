@@ -1,7 +1,7 @@
 // Searching for rides, and the ways to ride one trip.
 import * as z from 'zod';
 import { byId, defineContract } from './contract';
-import { centsField, dateField, prefsField, queryList, queryNumber, timeField } from './fields';
+import { centsField, dateField, pageSizeField, prefsField, queryList, queryNumber, timeField } from './fields';
 import { placeIdField, placeSchema } from './place-contract';
 import { tripSchema } from './trip-contract';
 import { personSchema } from './user-contract';
@@ -77,7 +77,7 @@ export const searchContract = defineContract({
     /** Ranks and never filters. */
     time: timeField.optional(),
     sort: z.enum(SORTS).default('best'),
-    limit: queryNumber(z.int().min(1).max(100)).default(20),
+    limit: pageSizeField,
     /** The `nextCursor` of the page before, with the other fields unchanged. */
     cursor: z.string().max(100).optional(),
   }),
