@@ -10,7 +10,7 @@ import {
 import type { User } from '@carpool/domain/contracts/user-contract';
 import type { ErrorBody } from '@carpool/domain/refusals/refusal';
 
-export interface CallOptions {
+interface CallOptions {
   headers?: Record<string, string>;
   files?: Record<string, Uint8Array>;
 }

@@ -14,7 +14,7 @@ import { LOCAL_TOKENS } from '@carpool/domain/utils/local-tokens';
 import type { ApiClient, UserClient } from './api-client';
 
 /** By default seat 1 from end to end, paid with a good card and no promo. A `promoCode` of undefined takes the best. */
-export type Choices = Partial<SeatChoice & Pick<Order, 'paymentToken' | 'promoCode'>>;
+type Choices = Partial<SeatChoice & Pick<Order, 'paymentToken' | 'promoCode'>>;
 
 export function chooseSeats(trip: Trip, choices: Choices = {}): SeatChoice {
   const { pickupId = trip.originPlace.placeId, dropoffId = trip.destPlace.placeId, seatNumbers = [1] } = choices;

@@ -17,13 +17,6 @@ const KEEP_ALIVE_MS = 65_000;
 const DRAIN_MS = 10_000;
 const DRAIN_POLL_MS = 50;
 
-/** Run in this order before the server listens. */
-const STARTUP_STEPS: ((app: AppContext) => unknown)[] = [
-  // One step a line.
-  openGateway,
-  startTripFeed,
-];
-
 /** Takes no new connections, and gives the requests in flight some time to finish. */
 async function drain(app: AppContext, server: Server): Promise<void> {
   const closed = app.realtime.io.close();
@@ -47,7 +40,8 @@ async function listen(app: AppContext): Promise<void> {
 
 export function serve(settings: Settings): Promise<OpenApp> {
   return openApp(settings, async (app, sweep) => {
-    for (const step of STARTUP_STEPS) await step(app);
+    openGateway(app);
+    await startTripFeed(app);
     if (settings.mode === 'sandbox' && settings.DEMO_DATA) await seedDemoData(app);
     sweep.start();
     app.onStop(() => sweep.stop());

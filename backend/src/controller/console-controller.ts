@@ -3,6 +3,7 @@ import type * as queues from '@carpool/domain/contracts/console-queue-contract';
 import type * as records from '@carpool/domain/contracts/console-record-contract';
 import type { AppContext } from '../config/context';
 import { listAudit } from '../service/audit-service';
+import { listCampaigns } from '../service/campaign-service';
 import * as accounts from '../service/console-account-service';
 import { handleAlert, listAlerts, locateAlert } from '../service/console-alert-service';
 import * as chats from '../service/console-chat-service';
@@ -101,7 +102,7 @@ export const postEarningDecision: Controller<typeof records.decideEarningContrac
   decided(app, money.ruleOnEarning(app, viewer.id, input));
 
 export const getCampaigns: Controller<typeof records.listCampaignsContract> = ({ app, input, language }) =>
-  money.pageCampaigns(app, input, language);
+  listCampaigns(app, input, language);
 
 export const postCampaign: Controller<typeof records.createCampaignContract> = ({ app, viewer, input, language }) =>
   money.launchCampaign(app, viewer.id, input, language);

@@ -7,7 +7,7 @@ import { toPage, type Page } from './paging';
 import { PERSON_COLUMNS } from './user-dao';
 
 const PEOPLE = { agent: { select: PERSON_COLUMNS }, user: { select: PERSON_COLUMNS } } as const;
-export type AuditRow = Prisma.AuditEntryGetPayload<{ include: typeof PEOPLE }>;
+type AuditRow = Prisma.AuditEntryGetPayload<{ include: typeof PEOPLE }>;
 export type AuditDraft = Prisma.AuditEntryCreateManyInput & { action: AuditAction };
 
 export async function insertAuditEntry(db: Db, data: AuditDraft): Promise<void> {

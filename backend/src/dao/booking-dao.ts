@@ -5,6 +5,7 @@ import type { Booking, Prisma } from '../generated/client';
 import type { Db } from './database';
 import { queryPage, toPage, toTimeCursor, type Page, type Paging } from './paging';
 import { PERSON_COLUMNS } from './user-dao';
+import { CAR_COLUMNS } from './vehicle-dao';
 
 export type BookingRow = Booking & BookingFacts & { ending: Ending | null };
 type BookingChange = Partial<BookingRow>;
@@ -25,7 +26,7 @@ export const TRIP_SUMMARY = {
 } as const;
 
 const DETAILS = {
-  trip: { select: { ...TRIP_SUMMARY, vehicle: { select: { make: true, model: true, colour: true, plate: true } } } },
+  trip: { select: { ...TRIP_SUMMARY, vehicle: { select: CAR_COLUMNS } } },
   driver: { select: PERSON_COLUMNS },
   passenger: { select: PERSON_COLUMNS },
   reviews: { select: { authorId: true } },

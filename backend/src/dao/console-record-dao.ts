@@ -5,6 +5,7 @@ import { TRIP_SUMMARY, type BookingRow } from './booking-dao';
 import type { Db } from './database';
 import { readByOffset, type Page } from './paging';
 import { PERSON_COLUMNS, type UserRow } from './user-dao';
+import { CAR_COLUMNS } from './vehicle-dao';
 
 export const BOOKING_RECORD = {
   include: { passenger: { select: PERSON_COLUMNS }, driver: { select: PERSON_COLUMNS } },
@@ -15,7 +16,7 @@ export const TRIP_RECORD = {
   select: {
     ...TRIP_SUMMARY,
     driver: true,
-    vehicle: { select: { make: true, model: true, colour: true, plate: true } },
+    vehicle: { select: CAR_COLUMNS },
   },
 } as const;
 export type TripRecordRow = Prisma.TripGetPayload<typeof TRIP_RECORD>;

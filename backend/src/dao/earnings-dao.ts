@@ -5,7 +5,7 @@ import type { BookingRow } from './booking-dao';
 import type { Db } from './database';
 import { queryPage, toPage, toTimeCursor, type Page, type Paging } from './paging';
 
-export type PayoutRow = Payout & { status: 'pending' | 'paid' | 'failed'; failure: DeclineReason | null };
+type PayoutRow = Payout & { status: 'pending' | 'paid' | 'failed'; failure: DeclineReason | null };
 
 const DRIVER_BATCH = 50;
 const BOOKING_BATCH = 1000;

@@ -13,7 +13,7 @@ export interface LogMark {
   serverStart: string;
 }
 
-export interface Changes extends LogMark {
+interface Changes extends LogMark {
   tripIds: string[];
   userIds: string[];
 }

@@ -3,7 +3,7 @@ import type { Prisma } from '../generated/client';
 import type { Db } from './database';
 import { PERSON_COLUMNS, type PersonRow } from './user-dao';
 
-export interface BlockKey {
+interface BlockKey {
   blockerId: string;
   blockedId: string;
 }

@@ -1,7 +1,9 @@
 // Campaigns, loyalty credits, their uses, and the wallet that they make up for one person.
+import type { ListPaging } from '@carpool/domain/contracts/console-record-contract';
 import { WELCOME_BONUS, type PromoTerms, type Standing } from '@carpool/domain/rules/promo-rules';
 import type { Prisma, Promo } from '../generated/client';
 import { runPrepared, type Db, type Pool } from './database';
+import { readByOffset, type Page } from './paging';
 
 export type PromoRow = Promo & PromoTerms;
 
@@ -32,9 +34,10 @@ export async function findCampaign(db: Db, code: string): Promise<PromoRow | nul
   return (await db.promo.findFirst({ where: { code, ownerId: null } })) as PromoRow | null;
 }
 
-export async function findCampaigns(db: Db, limit: number, offset: number): Promise<PromoRow[]> {
-  const query = { where: { ownerId: null }, take: limit, skip: offset };
-  return (await db.promo.findMany({ ...query, orderBy: [{ createdAt: 'desc' }, { code: 'asc' }] })) as PromoRow[];
+/** Newest first. */
+export function findCampaigns(db: Db, paging: ListPaging): Promise<Page<PromoRow>> {
+  const query = { where: { ownerId: null }, orderBy: [{ createdAt: 'desc' as const }, { code: 'asc' as const }] };
+  return readByOffset(paging, (range) => db.promo.findMany({ ...query, ...range }) as Promise<PromoRow[]>);
 }
 
 export async function setPromoEnd(db: Db, code: string, validUntil: Date): Promise<PromoRow> {

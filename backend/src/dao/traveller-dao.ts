@@ -2,12 +2,13 @@
 import type { Prisma } from '../generated/client';
 import type { Watch } from '../tracking/car-watch';
 import type { Db } from './database';
+import { CAR_COLUMNS } from './vehicle-dao';
 
 const PERSON = { select: { id: true, name: true, contact: true, language: true } } as const;
 
 const WITH_TRAVELLERS = {
   driver: PERSON,
-  vehicle: { select: { make: true, model: true, colour: true, plate: true } },
+  vehicle: { select: CAR_COLUMNS },
   watch: true,
   track: true,
   bookings: {

@@ -4,7 +4,7 @@ import type { Db } from './database';
 
 export type { UserRow };
 export type UserChange = Prisma.UserUpdateInput;
-export type MarkKind = 'contact' | 'id_photo';
+type MarkKind = 'contact' | 'id_photo';
 
 /** The columns that `toPerson` needs. */
 export const PERSON_COLUMNS = {

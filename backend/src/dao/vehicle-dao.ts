@@ -2,7 +2,9 @@
 import type { Vehicle, VehicleDraft } from '@carpool/domain/contracts/vehicle-contract';
 import type { Db } from './database';
 
-const COLUMNS = { id: true, ownerId: true, make: true, model: true, colour: true, plate: true, seats: true } as const;
+/** What tells a car apart at a meeting point. */
+export const CAR_COLUMNS = { make: true, model: true, colour: true, plate: true } as const;
+const COLUMNS = { id: true, ownerId: true, ...CAR_COLUMNS, seats: true } as const;
 
 export function insertVehicle(db: Db, ownerId: string, draft: VehicleDraft, createdAt: Date): Promise<Vehicle> {
   return db.vehicle.create({ data: { ...draft, ownerId, createdAt }, select: COLUMNS });

@@ -22,7 +22,7 @@ interface Exchange {
   userId?: string;
 }
 
-export function readLanguage(request: Request): Language {
+function readLanguage(request: Request): Language {
   return request.headers['accept-language'] && request.acceptsLanguages(...LANGUAGES) === 'fr' ? 'fr' : 'en';
 }
 

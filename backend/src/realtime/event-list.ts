@@ -19,7 +19,7 @@ type Handler<E extends events.EventContract> = (call: {
   input: z.output<E['input']>;
 }) => Promise<z.output<E['output']>>;
 
-export interface SocketEvent {
+interface SocketEvent {
   contract: events.EventContract;
   access: SignedInAccess;
   limit: RateRule;

@@ -11,7 +11,6 @@ import { safetyRoutes } from './safety-router';
 import { tripRoutes } from './trip-router';
 
 export const ROUTES: Route[] = [
-  // One table a line.
   ...placeRoutes,
   ...tripRoutes,
   ...bookingRoutes,

@@ -1,6 +1,8 @@
-// Campaigns, as support creates, lists and ends them. Each takes `db`, so that it can share an audit entry's transaction.
+// Campaigns, as support creates, lists and ends them. A change takes `db`, to share an audit entry's transaction.
+import type { Listed, ListPaging } from '@carpool/domain/contracts/console-record-contract';
 import type { Campaign, PromoDraft } from '@carpool/domain/contracts/promo-contract';
 import { notFound } from '@carpool/domain/refusals/common-refusals';
+import { alreadyDone } from '@carpool/domain/refusals/console-refusals';
 import { promoCodeTaken } from '@carpool/domain/refusals/payment-refusals';
 import { WELCOME_BONUS, hasEnded } from '@carpool/domain/rules/promo-rules';
 import { MINUTE_MS, addMs } from '@carpool/domain/utils/duration';
@@ -10,6 +12,7 @@ import type { Db } from '../dao/database';
 import { findCampaign, findCampaigns, insertPromos, setPromoEnd, type PromoRow } from '../dao/promo-dao';
 import { requirePlace } from '../geo/place-catalogue';
 import { toInstant } from '../utils/zoned-time';
+import { toListed } from './console-views';
 import { PROMO_ZONE, toPromo } from './promo-views';
 
 function toCampaign(app: AppContext, row: PromoRow, language: Language): Campaign {
@@ -55,14 +58,14 @@ export async function endCampaign(app: AppContext, db: Db, code: string, languag
   const row = await findCampaign(db, code);
   if (!row) throw notFound();
   const now = app.clock.now();
-  return toCampaign(app, hasEnded(row, now) ? row : await setPromoEnd(db, code, now), language);
+  if (hasEnded(row, now)) throw alreadyDone();
+  return toCampaign(app, await setPromoEnd(db, code, now), language);
 }
 
-/** Newest first. */
 export async function listCampaigns(
   app: AppContext,
-  { limit, offset }: { limit: number; offset: number },
+  paging: ListPaging,
   language: Language,
-): Promise<Campaign[]> {
-  return (await findCampaigns(app.db, limit, offset)).map((row) => toCampaign(app, row, language));
+): Promise<Listed<Campaign>> {
+  return toListed(await findCampaigns(app.db, paging), (row) => toCampaign(app, row, language));
 }

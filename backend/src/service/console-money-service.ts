@@ -3,17 +3,13 @@ import type * as contracts from '@carpool/domain/contracts/console-record-contra
 import type { InputOf } from '@carpool/domain/contracts/contract';
 import type { Campaign, PromoDraft } from '@carpool/domain/contracts/promo-contract';
 import { notFound } from '@carpool/domain/refusals/common-refusals';
-import { alreadyDone, endsInThePast } from '@carpool/domain/refusals/console-refusals';
-import { hasEnded } from '@carpool/domain/rules/promo-rules';
+import { endsInThePast } from '@carpool/domain/refusals/console-refusals';
 import type { Language } from '@carpool/domain/utils/text';
 import type { AppContext } from '../config/context';
 import { findBooking, type BookingRow } from '../dao/booking-dao';
 import { inTransaction, lockKey } from '../dao/database';
-import { readByOffset } from '../dao/paging';
-import { findCampaign } from '../dao/promo-dao';
 import { audit, requireImpartial } from './audit-service';
-import { createCampaign, endCampaign, listCampaigns } from './campaign-service';
-import { toListed } from './console-views';
+import { createCampaign, endCampaign } from './campaign-service';
 import { decideEarning, refundByAgent } from './support-money-service';
 
 const EARNING_ACTIONS = { hold: 'earning_held', release: 'earning_released', withhold: 'earning_withheld' } as const;
@@ -46,17 +42,6 @@ export async function ruleOnEarning(
   await decideEarning(app, id, decision, (db) => audit(app, db, { ...entry, action: EARNING_ACTIONS[decision] }));
 }
 
-export async function pageCampaigns(
-  app: AppContext,
-  paging: contracts.ListPaging,
-  language: Language,
-): Promise<contracts.Listed<Campaign>> {
-  const page = await readByOffset(paging, ({ skip, take }) =>
-    listCampaigns(app, { offset: skip, limit: take }, language),
-  );
-  return toListed(page, (campaign) => campaign);
-}
-
 export function launchCampaign(
   app: AppContext,
   agentId: string,
@@ -74,8 +59,6 @@ export function launchCampaign(
 export function stopCampaign(app: AppContext, agentId: string, code: string, language: Language): Promise<Campaign> {
   return inTransaction(app, async ({ db }) => {
     await lockKey(db, `campaign:${code}`);
-    const row = await findCampaign(db, code);
-    if (row && hasEnded(row, app.clock.now())) throw alreadyDone();
     const campaign = await endCampaign(app, db, code, language);
     await audit(app, db, { agentId, action: 'campaign_ended', promoCode: code });
     return campaign;

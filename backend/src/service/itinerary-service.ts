@@ -29,7 +29,7 @@ export interface ItineraryStop {
   added: boolean;
 }
 
-export interface Itinerary {
+interface Itinerary {
   /** With both ends. */
   stops: ItineraryStop[];
   plan: Route;

@@ -1,5 +1,5 @@
 // Prices a choice of seats, with the promo that the passenger asked for or the one that saves most.
-import type { Quote, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
+import type { PromoChoice, Quote, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
 import { noSuchSeat } from '@carpool/domain/refusals/booking-refusals';
 import { promoInvalid, promoUnknown } from '@carpool/domain/refusals/payment-refusals';
 import { findFreeCancellationEnd } from '@carpool/domain/rules/cancellation-rules';
@@ -14,9 +14,6 @@ import { toStops } from './booking-views';
 import { resolveLeg } from './leg-service';
 import { explainBar, toPromo } from './promo-views';
 import { listUsablePromos } from './reward-service';
-
-/** Undefined asks for the best promo, and null for none. */
-export type PromoChoice = string | null | undefined;
 
 export const toPromoChoice = (typed: PromoChoice): PromoChoice => (typed === '' ? null : typed);
 

@@ -22,7 +22,7 @@ export interface Ride {
   pickupAt: Date | string;
 }
 
-export interface Span {
+interface Span {
   from: GeoPlace;
   to: GeoPlace;
   /** Along the route as driven. */

@@ -27,6 +27,7 @@ export type SeatChoice = z.infer<typeof seatChoiceSchema>;
 
 /** Absent: the promo that saves most. Null or blank: none. A code that doesn't apply is refused as `promo_invalid`. */
 const promoChoiceField = promoCodeField.nullish();
+export type PromoChoice = z.infer<typeof promoChoiceField>;
 
 const quoteSchema = priceSchema.extend({
   ...stopsSchema.shape,

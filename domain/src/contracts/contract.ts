@@ -31,7 +31,7 @@ export type Acknowledgement<Data> = { data: Data } | { error: ErrorBody };
 export const nothing = z.object({});
 export const byId = z.object({ id: z.uuid().toLowerCase() });
 
-export interface HttpRequest {
+interface HttpRequest {
   url: string;
   /** The JSON body of a POST. */
   body?: Record<string, unknown>;

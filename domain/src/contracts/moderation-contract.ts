@@ -7,7 +7,6 @@ import { personSchema } from './user-contract';
 
 export const MAX_BLOCKS = 500;
 export const REPORT_REASONS = ['harassment', 'outside_payment', 'unsafe', 'spam', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const complaintSchema = z.object({ reason: z.enum(REPORT_REASONS), note: textField(1000).default('') });
 export type Complaint = z.infer<typeof complaintSchema>;

@@ -50,8 +50,7 @@ export const ferrySchema = z.object({
 export type Ferry = z.infer<typeof ferrySchema>;
 
 /** The estimated charge for the car: a toll road, a bridge or a ferry. */
-export const tollSchema = z.object({ name: z.string(), kind: z.enum(['road', 'ferry']), cents: z.int() });
-export type Toll = z.infer<typeof tollSchema>;
+const tollSchema = z.object({ name: z.string(), kind: z.enum(['road', 'ferry']), cents: z.int() });
 
 const routeChoiceSchema = z.object({
   /** The highway that sets this route apart, such as "A-20" or "ON-401". Send it back to choose the route. */

@@ -53,7 +53,7 @@ export const userSchema = publicProfileSchema.extend({
 export type User = z.infer<typeof userSchema>;
 
 export const nameField = lineField(60).min(1);
-export const rolesField = z
+const rolesField = z
   .array(z.enum(ROLES))
   .min(1)
   .max(ROLES.length)

@@ -1,9 +1,9 @@
 // The one error type that reaches users: a status, a stable code and a reason in both languages.
 import type { Language, Text } from '../utils/text';
 
-export type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 409 | 410 | 413 | 429 | 500 | 503;
+type RefusalStatus = 400 | 401 | 402 | 403 | 404 | 409 | 410 | 413 | 429 | 500 | 503;
 
-export interface RefusalExtras {
+interface RefusalExtras {
   /** The reason beside each input field at fault. */
   fields?: Record<string, Text>;
   /** Figures that a client acts on, such as a new total. */

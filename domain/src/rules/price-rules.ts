@@ -69,7 +69,7 @@ export interface CostSettings {
   noProfitCentsPerKm: number;
 }
 
-export interface SharedTrip {
+interface SharedTrip {
   distanceKm: number;
   /** Tolls and the car's ferry fare. */
   tollCents: number;

@@ -6,6 +6,7 @@ import {
   releaseHoldContract,
   type Hold,
   type Order,
+  type PromoChoice,
   type Quote,
   type SeatChoice,
 } from '@carpool/domain/contracts/checkout-contract';
@@ -13,9 +14,6 @@ import { getTermsContract } from '@carpool/domain/contracts/service-contract';
 import { hasCode } from '../utils/api-error';
 import { call } from './client';
 import { invalidate, queryOf, setCached, TRANSIENT, type ContractQuery } from './queries';
-
-/** A code, null for none, or undefined for the one that saves most. */
-export type PromoChoice = string | null | undefined;
 
 export function quoteQuery(seats: SeatChoice, promoCode?: PromoChoice): ContractQuery<Quote> {
   return { ...queryOf(getQuoteContract, { ...seats, promoCode }), ...TRANSIENT };

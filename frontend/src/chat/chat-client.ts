@@ -12,7 +12,7 @@ const TYPING_EVERY_MS = 3 * SECOND_MS;
 const TYPING_SHOWN_MS = 5 * SECOND_MS;
 const SAVE_DELAY_MS = SECOND_MS / 2;
 
-export interface ChatSettings extends Pick<ChatContext, 'userId' | 'link' | 'call' | 'createId'> {
+interface ChatSettings extends Pick<ChatContext, 'userId' | 'link' | 'call' | 'createId'> {
   keyValues: KeyValueStore;
   /** A server that dies between storing a message and announcing it leaves no gap to see, so the Inbox is also polled. */
   pollMs?: number;

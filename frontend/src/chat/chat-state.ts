@@ -35,7 +35,7 @@ export const EMPTY_CHAT: ChatState = {
   typing: {},
 };
 
-export const lastSeqOf = (thread: Thread): number => thread.lastMessage?.seq ?? 0;
+const lastSeqOf = (thread: Thread): number => thread.lastMessage?.seq ?? 0;
 
 export function mergeMessages(held: Message[], arrived: Message[]): Message[] {
   const bySeq = new Map([...arrived, ...held].map((message) => [message.seq, message]));

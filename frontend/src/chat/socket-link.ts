@@ -22,7 +22,7 @@ export interface Link {
   on<Name extends keyof LinkEvents>(event: Name, handler: (payload: LinkEvents[Name]) => void): () => void;
 }
 
-export interface SocketSettings {
+interface SocketSettings {
   url: string;
   /** Read at each connection. Refusals come back in `language`. */
   getAuth(): { token: string; language: string };

@@ -1,9 +1,9 @@
 // Checkout's state: the quote and its promo, the hold, and a payment that can always be tried again safely.
-import type { Hold, Quote, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
+import type { Hold, PromoChoice, Quote, SeatChoice } from '@carpool/domain/contracts/checkout-contract';
 import { onlineManager, useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refreshBookings } from '../api/booking-api';
-import { placeOrder, quoteQuery, tryPromo, type PromoChoice } from '../api/checkout-api';
+import { placeOrder, quoteQuery, tryPromo } from '../api/checkout-api';
 import { myBookingsQuery } from '../api/my-trips-api';
 import { haptics } from '../ports/haptics';
 import { hasCode, isRefusal, type ApiError } from '../utils/api-error';

@@ -4,7 +4,7 @@ import { showError } from '@/components/toast';
 import { haptics } from '../ports/haptics';
 import { useChat, useChatState } from './use-chat';
 
-export interface Composing {
+interface Composing {
   draft: string;
   /** Negative once the draft is too long. */
   charactersLeft: number;

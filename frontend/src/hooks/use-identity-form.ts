@@ -11,7 +11,7 @@ interface IdentityDraft {
   consent?: boolean;
 }
 
-export interface IdentityForm {
+interface IdentityForm {
   draft: IdentityDraft;
   change: (changes: IdentityDraft) => void;
   /** Whether to point out what is missing. */

@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { queryClient, TRANSIENT } from '../api/queries';
 
 /** `off`: allowed, but the device's location services are switched off. */
-export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'off';
+type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'off';
 
 const QUERY_KEY = ['location-access'];
 

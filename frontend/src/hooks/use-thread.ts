@@ -27,7 +27,7 @@ export function useThread(id: string): Loading<Thread> {
   return { data: thread, error, isPaused, isFetching, refetch };
 }
 
-export interface Timeline {
+interface Timeline {
   /** Newest first. */
   rows: TimelineRow[];
   hasEarlier: boolean;

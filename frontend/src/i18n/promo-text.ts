@@ -2,7 +2,7 @@
 import type { Promo } from '@carpool/domain/contracts/promo-contract';
 import type { I18n } from './i18n';
 
-export interface PromoText {
+interface PromoText {
   /** "Welcome bonus", "Loyalty credit", or a campaign's code. */
   name: string;
   /** "20% off", "$5.00 off". */

@@ -5,7 +5,7 @@ import type { PushMessage, PushTarget } from './push-port';
 
 const CHANNEL_ID = 'news';
 
-export interface NotificationTray {
+interface NotificationTray {
   /** Asks for permission, and reports taps until the returned function is called. */
   open(channelName: string, onTap: (target: PushTarget) => void): () => void;
   post(message: PushMessage): Promise<unknown>;

@@ -12,7 +12,7 @@ export interface PushMessage {
   target: PushTarget;
 }
 
-export interface PushPort {
+interface PushPort {
   /** Starts delivery to this device; null stops it. */
   register(token: string | null): void;
   onMessage(handler: (message: PushMessage) => void): () => void;

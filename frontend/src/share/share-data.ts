@@ -10,7 +10,7 @@ const POLL_MS = 5 * SECOND_MS;
 const TIMEOUT_MS = 15 * SECOND_MS;
 const GONE = [400, 404, 410];
 
-export interface Reading {
+interface Reading {
   /** The last trip that was read stays through a lost connection. */
   latest?: { trip: SharedTrip; readAtMs: number };
   fault?: 'offline' | 'ended';

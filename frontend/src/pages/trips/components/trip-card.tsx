@@ -8,7 +8,7 @@ import { Text, type TextTone } from '@/components/text';
 import type { StatusText } from '@/src/i18n/booking-text';
 import { cx } from '@/src/utils/class-names';
 
-export interface CardAction {
+interface CardAction {
   label: string;
   tone?: TextTone;
   onPress: () => void;
