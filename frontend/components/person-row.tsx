@@ -2,6 +2,8 @@
 import type { Person } from '@carpool/domain/contracts/user-contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { Avatar } from './avatar';
 import { Rating } from './stars';
 import { Tappable } from './tappable';
@@ -15,6 +17,7 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, trailing, onPress }: PersonRowProps): ReactElement {
+  const i18n = useI18n();
   const Surface = onPress ? Tappable : View;
   return (
     <View className="flex-row items-center gap-3">
@@ -22,7 +25,7 @@ export function PersonRow({ person, trailing, onPress }: PersonRowProps): ReactE
         <Avatar person={person} />
         <View className="flex-1">
           <Text variant="strong" numberOfLines={1}>
-            {person.name}
+            {namePerson(person, i18n)}
           </Text>
           <Rating person={person} />
         </View>

@@ -3,9 +3,10 @@ import type { Message, Ride, Thread } from '@carpool/domain/contracts/chat-contr
 import { describeLine } from '@carpool/domain/rules/line-rules';
 import { shiftDate } from '../utils/calendar';
 import type { I18n } from './i18n';
+import { namePerson } from './person-text';
 
-export function nameThread({ other }: Thread, { t }: I18n): string {
-  return other ? other.name || t('chat.formerMember') : t('chat.support');
+export function nameThread({ other }: Thread, i18n: I18n): string {
+  return other ? namePerson(other, i18n) : i18n.t('chat.support');
 }
 
 export const nameRide = ({ pickup, dropoff }: Ride): string => `${pickup.city} → ${dropoff.city}`;

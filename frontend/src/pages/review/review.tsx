@@ -16,6 +16,7 @@ import { Text } from '@/components/text';
 import { useBooking } from '@/src/hooks/use-booking';
 import { useReviewForm } from '@/src/hooks/use-reviews';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import type { PageProps } from '@/src/router/routes';
 
 export function ReviewPage({ route }: PageProps<'Review'>): ReactElement {
@@ -41,7 +42,7 @@ export function ReviewPage({ route }: PageProps<'Review'>): ReactElement {
               />
             );
           const person = role === 'driver' ? passenger : driver;
-          const question = t('safety.review.question', { name: person.name || t('chat.formerMember') });
+          const question = t('safety.review.question', { name: namePerson(person, { t }) });
           return (
             <>
               <Card className="items-center gap-2 py-6">

@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { useBookingActions } from '@/src/hooks/use-booking';
 import { describeBookingStatus, explainBooking, findOtherSide } from '@/src/i18n/booking-text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { STATUS_ICONS } from './status-icons';
 
 function TookPlaceQuestion({ booking }: { booking: BookingDetail }): ReactElement {
@@ -18,7 +19,7 @@ function TookPlaceQuestion({ booking }: { booking: BookingDetail }): ReactElemen
   const isSending = (answer: boolean): boolean => answerTookPlace.isPending && answerTookPlace.variables === answer;
   const deny = async (): Promise<void> => {
     const agreed = await confirm({
-      title: t('booking.noShow.title', { name: booking.driver.name }),
+      title: t('booking.noShow.title', { name: namePerson(booking.driver, { t }) }),
       message: t('booking.noShow.passenger'),
       confirmLabel: t('booking.noShow.send'),
       destructive: true,
@@ -27,7 +28,7 @@ function TookPlaceQuestion({ booking }: { booking: BookingDetail }): ReactElemen
   };
   return (
     <Card title={t('booking.tookPlace.title')} className="border-2 border-primary">
-      <Text tone="muted">{t('booking.tookPlace.message', { name: booking.driver.name })}</Text>
+      <Text tone="muted">{t('booking.tookPlace.message', { name: namePerson(booking.driver, { t }) })}</Text>
       <View className="flex-row gap-2">
         <Button
           variant="outline"

@@ -12,6 +12,7 @@ import { RowLabel } from '@/components/row-label';
 import { Text } from '@/components/text';
 import { findOtherSide } from '@/src/i18n/booking-text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { useAppNavigation } from '@/src/router/navigation';
 
 /** The other person, with the way to their profile and to the chat with them. */
@@ -24,7 +25,7 @@ export function OtherSideRow({ booking }: { booking: BookingDetail }): ReactElem
       icon={MessageCircle}
       tone="green"
       className="bg-green-tint"
-      label={t('booking.messagePerson', { name: person.name })}
+      label={t('booking.messagePerson', { name: namePerson(person, { t }) })}
       onPress={() => navigation.navigate('Thread', { id: booking.threadId })}
     />
   );

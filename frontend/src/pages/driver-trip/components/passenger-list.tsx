@@ -14,6 +14,7 @@ import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { describeSeats, describeStatus } from '@/src/i18n/booking-text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { useAppNavigation } from '@/src/router/navigation';
 
 function PassengerRow({ booking }: { booking: BookingDetail }): ReactElement {
@@ -28,7 +29,7 @@ function PassengerRow({ booking }: { booking: BookingDetail }): ReactElement {
         <View className="flex-1 gap-1">
           <View className="flex-row justify-between gap-2">
             <Text variant="strong" className="shrink">
-              {passenger.name}
+              {namePerson(passenger, i18n)}
             </Text>
             {earningCents > 0 && (
               <Text variant="strong" tone="green">
@@ -50,7 +51,7 @@ function PassengerRow({ booking }: { booking: BookingDetail }): ReactElement {
           variant="secondary"
           size="small"
           icon={Star}
-          label={t('booking.ratePerson', { name: passenger.name })}
+          label={t('booking.ratePerson', { name: namePerson(passenger, i18n) })}
           onPress={() => navigation.navigate('Review', { bookingId: id })}
         />
       )}

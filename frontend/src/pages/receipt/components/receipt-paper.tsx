@@ -13,6 +13,7 @@ import { MoneyRow } from '@/components/money-row';
 import { PriceBreakdown } from '@/components/price-breakdown';
 import { Text } from '@/components/text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { LegRail } from '../../booking/components/leg-rail';
 
 const LOOKS = {
@@ -108,8 +109,8 @@ export function ReceiptPaper({ booking, receipt }: PaperProps): ReactElement {
       <PriceBreakdown price={booking} seats={booking.seatNumbers.length} />
       {receipt.state === 'charged' && <Movements booking={booking} receipt={receipt} />}
       <Divider />
-      <Fact label={t('common.roles.passenger')} value={booking.passenger.name} />
-      <Fact label={t('common.roles.driver')} value={booking.driver.name} />
+      <Fact label={t('common.roles.passenger')} value={namePerson(booking.passenger, { t })} />
+      <Fact label={t('common.roles.driver')} value={namePerson(booking.driver, { t })} />
       <Fact label={t('wallet.receipt.method')} value={receipt.paymentLabel} />
       <Fact label={t('booking.promo.code')} value={booking.promoCode} />
       <Fact label={t('wallet.receipt.reference')} value={booking.id} />

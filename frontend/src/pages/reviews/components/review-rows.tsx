@@ -8,6 +8,7 @@ import { RowLabel } from '@/components/row-label';
 import { Stars } from '@/components/stars';
 import { Text } from '@/components/text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { toPhoneTime } from '@/src/utils/calendar';
 
 export function ReviewRows({ reviews }: { reviews: Review[] }): ReactElement[] {
@@ -19,7 +20,7 @@ export function ReviewRows({ reviews }: { reviews: Review[] }): ReactElement[] {
         <View className="flex-row items-center gap-3">
           <Avatar person={author} size={40} />
           <RowLabel
-            label={author.name || t('chat.formerMember')}
+            label={namePerson(author, { t })}
             hint={`${t(`common.roles.${authorRole}`)} · ${format.date(toPhoneTime(createdAt), 'month')}`}
           />
         </View>

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { useCanFollow } from '@/src/hooks/use-booking';
 import { describeBookingStatus } from '@/src/i18n/booking-text';
 import { useI18n } from '@/src/i18n/i18n';
+import { namePerson } from '@/src/i18n/person-text';
 import { useAppNavigation } from '@/src/router/navigation';
 import { CancelSheet } from '../../booking/components/cancel-sheet';
 import { LegRail } from '../../booking/components/leg-rail';
@@ -73,7 +74,7 @@ export function BookingCard({ booking }: { booking: BookingDetail }): ReactEleme
           <Avatar person={driver} size={40} />
           <View className="flex-1">
             <Text variant="label" numberOfLines={1}>
-              {driver.name}
+              {namePerson(driver, i18n)}
             </Text>
             <Text variant="small" tone="muted">
               {booking.status === 'confirmed' && vehicle.plate ? `${seats} · ${vehicle.plate}` : seats}
