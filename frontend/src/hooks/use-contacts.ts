@@ -2,10 +2,9 @@
 import { addContactContract, type ContactDraft, type TrustedContact } from '@carpool/domain/contracts/safety-contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { confirm } from '@/components/confirm-dialog';
 import { addContact, contactsQuery, removeContact } from '../api/contact-api';
 import { useI18n } from '../i18n/i18n';
-import { useAction } from './use-action';
+import { useConfirmedAction } from './use-action';
 import { useDiscardGuard } from './use-discard-guard';
 import { useSchemaForm, type SchemaForm } from './use-schema-form';
 
@@ -26,13 +25,13 @@ export function useContactForm(): SchemaForm<ContactDraft> {
 
 export function useRemoveContact(): (contact: TrustedContact) => void {
   const { t } = useI18n();
-  return useAction(async ({ id, name }: TrustedContact) => {
-    const agreed = await confirm({
+  return useConfirmedAction(
+    ({ id }: TrustedContact) => removeContact(id),
+    ({ name }) => ({
       title: t('safety.contacts.removeQuestion', { name }),
       message: t('safety.contacts.removeHint'),
       confirmLabel: t('common.remove'),
       destructive: true,
-    });
-    if (agreed) await removeContact(id);
-  }).mutate;
+    }),
+  ).start;
 }

@@ -8,36 +8,35 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { confirm } from '@/components/confirm-dialog';
 import { showToast } from '@/components/toast';
 import { cardsQuery, paymentsQuery, receiptQuery, removeCard, saveCard } from '../api/payment-api';
 import { rewardsQuery } from '../api/promo-api';
 import { describeCard } from '../i18n/card-text';
 import { useI18n } from '../i18n/i18n';
-import { useAction } from './use-action';
+import { useConfirmedAction } from './use-action';
 
 interface SavedCards {
   query: UseQueryResult<{ cards: Card[] }>;
   save: typeof saveCard;
-  askToRemove: (card: Card) => Promise<void>;
+  askToRemove: (card: Card) => void;
 }
 
 export function useSavedCards(): SavedCards {
   const i18n = useI18n();
   const { t } = i18n;
-  const remove = useAction(removeCard, { onSuccess: () => showToast(t('wallet.cards.removed')) });
+  const remove = useConfirmedAction(
+    ({ id }: Card) => removeCard(id).then(() => showToast(t('wallet.cards.removed'))),
+    (card) => ({
+      title: t('wallet.cards.removeTitle', { card: describeCard(card, i18n).name }),
+      message: t('wallet.cards.removeMessage'),
+      confirmLabel: t('common.remove'),
+      destructive: true,
+    }),
+  );
   return {
     query: useQuery(cardsQuery),
     save: (draft) => saveCard(draft).then(() => showToast(t('wallet.cards.added'))),
-    askToRemove: async (card) => {
-      const agreed = await confirm({
-        title: t('wallet.cards.removeTitle', { card: describeCard(card, i18n).name }),
-        message: t('wallet.cards.removeMessage'),
-        confirmLabel: t('common.remove'),
-        destructive: true,
-      });
-      if (agreed) remove.mutate(card.id);
-    },
+    askToRemove: remove.start,
   };
 }
 

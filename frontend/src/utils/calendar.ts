@@ -1,5 +1,5 @@
 // Calendar dates as YYYY-MM-DD. The phone's zone never shifts a date or a time that the server sent.
-import { addDays } from 'date-fns/addDays';
+import { toDate, toDay } from '@carpool/domain/utils/calendar-day';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -15,6 +15,6 @@ export const toPhoneTime = (instant: string | number | Date): string => formatIS
 /** Noon on that date, which every zone has, for date-fns to work on. */
 export const toNoon = (iso: string): Date => parseISO(`${dateOf(iso)}T12:00`);
 
-export const shiftDate = (date: string, days: number): string => dateOf(formatISO(addDays(toNoon(date), days)));
+export const shiftDate = (date: string, days: number): string => toDate(toDay(dateOf(date)) + days);
 
 export const laterOf = (date: string, other: string): string => (date > other ? date : other);

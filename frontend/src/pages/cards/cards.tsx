@@ -38,7 +38,7 @@ export function CardsPage(): ReactElement {
                       icon={Trash}
                       tone="red"
                       label={t('wallet.cards.remove', { card: name })}
-                      onPress={() => void askToRemove(card)}
+                      onPress={() => askToRemove(card)}
                     />
                   );
                   return (
