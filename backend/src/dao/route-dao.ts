@@ -4,7 +4,7 @@ import type { Route } from '../geo/geo-types';
 import type { StoredCall } from '../matching/indexed-route';
 import type { Db } from './database';
 
-export interface NewRoute {
+interface NewRoute {
   fingerprint: string;
   plan: Route;
   calls: StoredCall[];

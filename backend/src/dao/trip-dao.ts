@@ -103,7 +103,7 @@ export async function withdrawTrips(db: Db, ids: string[], cancelledAt: Date): P
   });
 }
 
-export interface Driven {
+interface Driven {
   addedPlaceIds: string[];
   arriveAt: Date;
   plan: Route | null;

@@ -1,12 +1,11 @@
 // Stage 3, limits: who may see a trip, and whether the ride at its best meeting points passes the filters.
 import { priceSeats } from '@carpool/domain/rules/price-rules';
-import { toLocalMinutes } from '../utils/zoned-time';
+import { DAY_MIN, toLocalMinutes } from '../utils/zoned-time';
 import { getPlaceAt } from './indexed-route';
 import type { IndexedTrip } from './indexed-trip';
 import { isAhead, measureLegDetourMin, priceCalls, timeCall } from './leg-measures';
 import type { MatchQuery, RideQuery } from './match-query';
 import type { Meeting } from './meeting-stage';
-import { DAY_MIN } from './trip-index';
 
 export interface MeasuredRide extends Meeting {
   trip: IndexedTrip;

@@ -24,7 +24,7 @@ const PREF_LISTS = Array.from({ length: 1 << PREFERENCES.length }, (_, mask) =>
 const CITIES = PLACES.map(({ city }) => toAsciiJson(city));
 const PLACE_JSONS = { en: listPlaceJsons('en'), fr: listPlaceJsons('fr') };
 
-/** A reply with no accented letter is turned into bytes by a plain copy. */
+/** A reply with no accented letter becomes bytes by a plain copy. The buffer makes the string itself one byte a letter. */
 export function toAsciiJson(value: unknown): string {
   const escape = (letter: string): string => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
   return Buffer.from(JSON.stringify(value).replace(/[^ -~]/g, escape)).toString('latin1');

@@ -2,11 +2,10 @@
 import type { Criteria } from '@carpool/domain/contracts/search-contract';
 import { toDay } from '@carpool/domain/utils/calendar-day';
 import { requirePlace } from '../geo/place-catalogue';
-import { toWallMinutes } from '../utils/zoned-time';
+import { DAY_MIN, toWallMinutes } from '../utils/zoned-time';
 import { toPrefsMask } from './indexed-trip';
 import type { Asker } from './leg-measures';
 import { findReach, OUT_OF_REACH, type Reach } from './place-reach';
-import { DAY_MIN } from './trip-index';
 
 /** The person who searches, as far as that changes the results. */
 export interface Searcher {

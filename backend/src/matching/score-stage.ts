@@ -1,8 +1,8 @@
 // Stage 4, score: from 0 to 100, by time difference, distance to the meeting points, detour and shared preferences.
+import { DAY_MIN } from '../utils/zoned-time';
 import { countBits } from './leg-measures';
 import type { MeasuredRide } from './limit-stage';
 import type { MatchQuery } from './match-query';
-import { DAY_MIN } from './trip-index';
 
 const POINTS = { time: 40, pickup: 25, dropoff: 10, detour: 10, prefs: 15 };
 const HALF_AT = { timeMin: 60, distanceHm: 100, detourMin: 15 };

@@ -1,11 +1,9 @@
 // Every trip on offer, in memory, filed under each local date on which it is on the road.
-import { DAY_MS, MINUTE_MS } from '@carpool/domain/utils/duration';
-import { toLocalMinutes } from '../utils/zoned-time';
+import { MINUTE_MS } from '@carpool/domain/utils/duration';
+import { DAY_MIN, toLocalMinutes } from '../utils/zoned-time';
 import { DaySheet } from './day-sheet';
 import { getMinutesAt, type IndexedRoute } from './indexed-route';
 import type { IndexedDriver, IndexedTrip } from './indexed-trip';
-
-export const DAY_MIN = DAY_MS / MINUTE_MS;
 
 /** Things that trips share, kept for as long as one of them is in the index. */
 class Shared<Key, Item extends { id: Key }> {
@@ -29,9 +27,9 @@ function listDays({ route, departMs, maxDetourMin }: IndexedTrip): [day: number,
   const findLatestDay = (call: number): number => Math.max(...toDays(getMinutesAt(route, call) + maxDetourMin));
   const days: [number, number][] = [[Math.min(...toDays(0)), 0]];
   const lastDay = findLatestDay(route.calls.length - 1);
-  for (let [day, call] = days[0]!; day < lastDay; days.push([day, call])) {
-    day += 1;
+  for (let day = days[0]![0] + 1, call = 0; day <= lastDay; day += 1) {
     while (findLatestDay(call) < day) call += 1;
+    days.push([day, call]);
   }
   return days;
 }

@@ -7,7 +7,7 @@ import { getDetourMinAt, getMetresAt, findCall, getPlaceAt, type IndexedRoute } 
 import type { IndexedTrip } from './indexed-trip';
 import { isAhead, measureLegDetourMin, priceCalls, timeCall, timeDropoff } from './leg-measures';
 
-export interface LegEnd {
+interface LegEnd {
   place: GeoPlace;
   /** Along the route as published. A seat is held from the pickup's metre up to the drop-off's. */
   metres: number;
@@ -22,10 +22,6 @@ export interface Leg {
   driverId: string;
   seatsTotal: number;
   departAt: Date;
-  originPlace: GeoPlace;
-  destPlace: GeoPlace;
-  routeMetres: number;
-  fullSeatPriceCents: number;
   tollCents: number;
   seatPriceCents: number;
   distanceKm: number;
@@ -61,10 +57,6 @@ export function measureLeg(trip: IndexedTrip, from: GeoPlace, to: GeoPlace, nowM
     driverId: trip.driver.id,
     seatsTotal: trip.seatsTotal,
     departAt: new Date(trip.departMs),
-    originPlace: route.origin,
-    destPlace: route.dest,
-    routeMetres: route.distanceM,
-    fullSeatPriceCents: trip.seatPriceCents,
     tollCents: trip.tollCents,
     seatPriceCents: priceCalls(trip, pickup, dropoff),
     distanceKm: toDistanceKm(riddenM),

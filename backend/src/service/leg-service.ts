@@ -9,7 +9,7 @@ import type { TripIndex } from '../matching/trip-index';
 import { measureLeg, type Leg } from '../matching/trip-leg';
 import { tripFeedOf } from './trip-feed-service';
 
-export interface LegRequest {
+interface LegRequest {
   tripId: string;
   pickupId: string;
   dropoffId: string;

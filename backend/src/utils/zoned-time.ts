@@ -6,7 +6,7 @@ import moment from 'moment-timezone';
 /** A Date, or milliseconds since the epoch. */
 type Instant = Date | number;
 
-const DAY_MIN = DAY_MS / MINUTE_MS;
+export const DAY_MIN = DAY_MS / MINUTE_MS;
 
 // Search formats dozens of times a request, and both look-ups cost more than the rest of the work.
 const zones = new Map<string, moment.MomentZone>();
