@@ -70,10 +70,11 @@ export function TripEditor({
   const { draft, route, costSettings } = form;
   // The tab, which starts with no route, keeps its draft when it is left.
   useDiscardGuard(initial.originId !== '' && form.isDirty && !form.isSubmitting && !isEnding);
+  // Publish can be tapped before these fields have been scrolled to.
   const summary = joinDetails([
-    !draft.repeat && format.date(draft.date),
+    draft.repeat ? t('booking.drive.weekly') : format.date(draft.date),
     draft.time && format.time(draft.time),
-    t('common.seats', { count: draft.seatsTotal }),
+    draft.seatPriceCents > 0 && `${draft.seatsTotal} × ${format.money(draft.seatPriceCents)}`,
   ]);
   return (
     <Screen
