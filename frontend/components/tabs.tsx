@@ -7,7 +7,7 @@ import { CountBadge } from './badge';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
-const tabClasses = cva('grow flex-row items-center justify-center gap-1.5 px-3', {
+const tabClasses = cva('grow flex-row items-center justify-center gap-1.5 px-3 py-1', {
   variants: { variant: { pills: 'rounded-full', underline: 'border-b-2' }, selected: { true: '', false: '' } },
   compoundVariants: [
     { variant: 'pills', selected: true, class: 'bg-primary' },

@@ -10,7 +10,8 @@ import { useRefetchOnReturn } from './use-refetch-on-return';
 
 export interface Results {
   matches: UseInfiniteQueryResult<{ rides: Match[]; total: number }>;
-  days: DaySummary[];
+  /** Empty while they load, and undefined when they can't. */
+  days: DaySummary[] | undefined;
   refresh: () => Promise<unknown>;
   sort: Sort;
   setSort: (sort: Sort) => void;
@@ -31,7 +32,7 @@ export function useResults({ time, ...journey }: Journey): Results {
   useRefetchOnReturn(days.refetch);
   return {
     matches,
-    days: days.data?.days ?? [],
+    days: days.data?.days ?? (days.isFetching ? [] : undefined),
     refresh: () => Promise.all([matches.refetch(), days.refetch()]),
     sort,
     setSort,

@@ -56,7 +56,7 @@ export const search = {
   },
   empty: {
     title: 'No rides yet on this route',
-    hint: 'Save an alert, and we will tell you when a seat opens up that day.',
+    hint: 'An alert tells you as soon as a seat opens up that day.',
     filtered: 'No rides match your filters',
     clearFilters: 'Clear filters',
     otherDay: { one: 'See %{count} ride on %{date}', other: 'See %{count} rides on %{date}' },

@@ -10,7 +10,7 @@ export const wallet = {
     firstBooking: 'First booking',
     minimum: 'From %{amount} before the fee',
     until: 'Until %{date}',
-    noExpiry: 'No expiry date',
+    noExpiry: 'No expiry',
   },
   cards: {
     title: 'Saved cards',

@@ -57,7 +57,7 @@ export const search: typeof english = {
   },
   empty: {
     title: 'Pas encore de trajet sur ce parcours',
-    hint: 'Créez une alerte et nous vous préviendrons dès qu’une place s’offrira ce jour-là.',
+    hint: 'Une alerte vous prévient dès qu’une place s’offre ce jour-là.',
     filtered: 'Aucun trajet ne répond à vos filtres',
     clearFilters: 'Effacer les filtres',
     otherDay: { one: 'Voir %{count} trajet le %{date}', other: 'Voir %{count} trajets le %{date}' },

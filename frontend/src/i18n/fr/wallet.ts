@@ -11,7 +11,7 @@ export const wallet: typeof english = {
     firstBooking: 'Première réservation',
     minimum: 'Dès %{amount} avant les frais',
     until: 'Jusqu’au %{date}',
-    noExpiry: 'Sans date d’expiration',
+    noExpiry: 'Sans expiration',
   },
   cards: {
     title: 'Cartes enregistrées',

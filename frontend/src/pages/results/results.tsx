@@ -49,7 +49,7 @@ export function ResultsPage({ route: { params } }: PageProps<'Results'>): ReactE
       bodyClassName="gap-3 p-0"
       onRefresh={results.refresh}
     >
-      <DayStrip days={results.days} date={date} onChoose={showDay} />
+      {results.days ? <DayStrip days={results.days} date={date} onChoose={showDay} /> : <View />}
       <FilterBar results={results} seats={journey.seats} />
       <View className="grow gap-3 px-4 pb-4">
         {results.matches.data?.total !== 0 && (

@@ -56,7 +56,7 @@ interface NoRidesProps {
 
 export function NoRides({ journey, results, onChooseDay }: NoRidesProps): ReactElement {
   const { t, format } = useI18n();
-  const other = findClosestDay(results.days, journey.date);
+  const other = findClosestDay(results.days ?? [], journey.date);
   const otherDay = other && (
     <Button
       label={t('search.empty.otherDay', { count: other.rides, date: format.date(other.date) })}
