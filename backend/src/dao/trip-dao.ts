@@ -1,5 +1,6 @@
 // Trips as their drivers publish and change them.
 import { LIVE_STATUSES } from '@carpool/domain/rules/booking-rules';
+import { UNFINISHED_STATUSES } from '@carpool/domain/rules/driving-rules';
 import { Prisma, type Booking as TripBooking, type Trip as TripColumns } from '../generated/client';
 import type { Route } from '../geo/geo-types';
 import { lockKey, type Db } from './database';
@@ -61,7 +62,7 @@ export function findScheduledTrips(
   to: Date,
 ): Promise<(Timetable & { id: string })[]> {
   return db.trip.findMany({
-    where: { driverId, status: { in: ['open', 'full', 'started'] }, departAt: { lt: to }, arriveAt: { gt: from } },
+    where: { driverId, status: { in: UNFINISHED_STATUSES }, departAt: { lt: to }, arriveAt: { gt: from } },
     select: { id: true, originId: true, destId: true, departAt: true, arriveAt: true },
   });
 }
