@@ -1,6 +1,6 @@
 // Starts the whole server: database, start-up steps, timers, sockets and HTTP.
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { seedDemoData } from '../prisma/demo-data';
@@ -8,12 +8,10 @@ import type { AppContext } from './config/context';
 import { StartupError, type Settings } from './config/settings';
 import { openApp, type OpenApp } from './open-app';
 import { openGateway } from './realtime/gateway';
-import { createHttpApp } from './router/http-app';
+import { createHttpServer } from './router/http-server';
 import { requestsInFlight } from './router/route-handler';
 import { startTripFeed } from './service/trip-feed-service';
 
-/** Longer than a proxy's usual 60 s, so that it never reuses a connection that we are closing. */
-const KEEP_ALIVE_MS = 65_000;
 const DRAIN_MS = 10_000;
 const DRAIN_POLL_MS = 50;
 
@@ -29,7 +27,7 @@ async function drain(app: AppContext, server: Server): Promise<void> {
 
 async function listen(app: AppContext): Promise<void> {
   const { settings, realtime } = app;
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createHttpApp(app));
+  const server = createHttpServer(app);
   realtime.io.attach(server);
   await once(server.listen(settings.PORT, settings.HOST), 'listening').catch((error: Error) => {
     throw new StartupError(`Check PORT and HOST: ${error.message}`);

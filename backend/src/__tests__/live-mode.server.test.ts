@@ -155,7 +155,10 @@ test('replies carry security headers, and CORS only for listed origins', async (
   expect(listed.get('access-control-allow-origin')).toBe(APP_ORIGIN);
   expect(listed.get('strict-transport-security')).toContain('max-age');
   expect(listed.get('x-content-type-options')).toBe('nosniff');
-  expect(listed.get('content-security-policy')).toContain("default-src 'self'");
+  expect(listed.get('content-security-policy')).toContain("default-src 'none'");
+  expect((await fetch(server.url, { redirect: 'manual' })).headers.get('content-security-policy')).toContain(
+    "script-src 'self'",
+  );
   expect((await readHeaders('https://other.example')).get('access-control-allow-origin')).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'exp
 import type { AppContext } from '../config/context';
 import { toRefusal } from '../utils/failure';
 import { metricsOf } from '../utils/metrics';
+import { API_HEADERS } from './security-middleware';
 
 const REQUEST_ID = /^[\w-]{8,64}$/;
 const UNMATCHED = 'unmatched';
@@ -48,6 +49,7 @@ function send(exchange: Exchange, status: number, json: string, cacheControl: st
     'Content-Length': body.length,
     'Cache-Control': cacheControl,
     'X-Request-Id': requestId,
+    ...API_HEADERS[app.settings.mode],
   });
   response.end(body);
   const durationMs = performance.now() - exchange.startedAtMs;

@@ -6,6 +6,7 @@ import serveGzipped from 'express-static-gzip';
 import type { AppContext } from '../config/context';
 import { assetPath } from '../config/paths';
 import { serveMetrics, servePhoto } from '../controller/page-controller';
+import { protectPages } from '../middleware/security-middleware';
 
 /** Built into frontend/dist/<name>, and served at /<name>. */
 const SITES = ['app', 'console', 'share'];
@@ -41,6 +42,7 @@ function serveSite(name: string): Router {
 
 export function createPageRouter(app: AppContext): Router {
   const router = Router()
+    .use(protectPages(app.settings.mode))
     .get('/', (_request, response) => response.redirect('/app'))
     .get('/photos/:id', servePhoto(app))
     .get('/metrics', serveMetrics(app));
