@@ -17,7 +17,8 @@ export async function sendCode(contact: string): Promise<void> {
 export async function readSandboxCode(contact: string): Promise<string | undefined> {
   if ((await queryClient.ensureQueryData(termsQuery)).mode !== 'sandbox') return undefined;
   const outbox = await call(readOutboxContract, { to: contact }).catch(() => undefined);
-  return outbox?.messages.at(-1)?.body.match(/\b\d{6}\b/)?.[0];
+  // A notice, such as a booking request, may have gone out after the code.
+  return outbox?.messages.flatMap(({ body }) => body.match(/\b\d{6}\b/) ?? []).at(-1);
 }
 
 export async function signIn(contact: string, code: string): Promise<void> {
