@@ -1,3 +1,4 @@
+import { endSeriesContract } from '@carpool/domain/contracts/series-contract';
 import { getProfileContract, setPhotoContract, updateMeContract } from '@carpool/domain/contracts/user-contract';
 import {
   addVehicleContract,
@@ -7,6 +8,7 @@ import {
 import sharp from 'sharp';
 import { createPicture } from '../../harness/pictures';
 import { startTestApp, type TestApp } from '../../harness/test-app';
+import { findDateAhead, publishTrip } from '../../harness/trip-fixtures';
 
 let server: TestApp;
 beforeAll(async () => {
@@ -59,6 +61,18 @@ test('only its owner can remove a vehicle', async () => {
   expect((await other.attempt(removeVehicleContract, vehicle)).status).toBe(404);
   await owner.call(removeVehicleContract, vehicle);
   expect(await owner.call(listVehiclesContract, {})).toEqual({ vehicles: [] });
+});
+
+test('a vehicle stays while a series would go on making trips with it', async () => {
+  const driver = await server.createUser();
+  const { id: vehicleId } = await driver.call(addVehicleContract, CAR);
+  const { seriesId } = await publishTrip(driver, {
+    vehicleId,
+    repeat: { weekdays: [1], until: await findDateAhead(driver, 100) },
+  });
+  expect((await driver.attempt(removeVehicleContract, { id: vehicleId })).error?.code).toBe('vehicle_in_series');
+  await driver.call(endSeriesContract, { id: seriesId! });
+  expect((await driver.attempt(removeVehicleContract, { id: vehicleId })).status).toBe(200);
 });
 
 describe('an Idempotency-Key', () => {

@@ -26,10 +26,13 @@ export async function eraseAccountRecords(db: Db, { id, contact, photoId }: User
   await db.identityCheck.deleteMany({ where: { userId: id } });
   await db.block.deleteMany({ where: { blockerId: id } });
   await db.booking.updateMany({ where: { passengerId: id }, data: { paymentLabel: null } });
-  await db.booking.updateMany({
-    where: { OR: [{ passengerId: id }, { driverId: id }], ending: { not: 'capture_failed' } },
-    data: { endingReason: null },
-  });
+  // One side at a time, so that each has an index. A failed capture's reason is the processor's code.
+  for (const side of [{ passengerId: id }, { trip: { driverId: id } }]) {
+    await db.booking.updateMany({
+      where: { ...side, ending: { not: 'capture_failed' } },
+      data: { endingReason: null },
+    });
+  }
   if (photoId) await db.photo.deleteMany({ where: { id: photoId } });
   if (contact) await db.delivery.deleteMany({ where: { recipient: contact } });
 }

@@ -32,8 +32,8 @@ export function findRunningSeries(db: Db, driverId: string): Promise<SeriesRow[]
   });
 }
 
-export function countRunningSeries(db: Db, driverId: string): Promise<number> {
-  return db.series.count({ where: { driverId, extendAt: { not: null } } });
+export function countRunningSeries(db: Db, driverId: string, vehicleId?: string): Promise<number> {
+  return db.series.count({ where: { driverId, vehicleId, extendAt: { not: null } } });
 }
 
 export function findDueSeries(db: Db, now: Date, limit: number): Promise<{ id: string; driverId: string }[]> {

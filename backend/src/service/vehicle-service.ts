@@ -1,9 +1,10 @@
 // A driver's vehicles.
 import { MAX_VEHICLES, type Vehicle, type VehicleDraft } from '@carpool/domain/contracts/vehicle-contract';
-import { tooManyVehicles } from '@carpool/domain/refusals/account-refusals';
+import { tooManyVehicles, vehicleInSeries } from '@carpool/domain/refusals/account-refusals';
 import { notFound } from '@carpool/domain/refusals/common-refusals';
 import type { AppContext } from '../config/context';
 import { inTransaction } from '../dao/database';
+import { countRunningSeries } from '../dao/series-dao';
 import { lockUser } from '../dao/user-dao';
 import { findVehicles, insertVehicle, markVehicleRemoved } from '../dao/vehicle-dao';
 
@@ -20,5 +21,6 @@ export function listVehicles(app: AppContext, ownerId: string): Promise<Vehicle[
 }
 
 export async function removeVehicle(app: AppContext, ownerId: string, vehicleId: string): Promise<void> {
+  if ((await countRunningSeries(app.db, ownerId, vehicleId)) > 0) throw vehicleInSeries();
   if (!(await markVehicleRemoved(app.db, ownerId, vehicleId, app.clock.now()))) throw notFound();
 }

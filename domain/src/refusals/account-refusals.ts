@@ -68,3 +68,9 @@ export const tooManyVehicles = (): Refusal =>
     en: `You can keep ${MAX_VEHICLES} vehicles. Remove one first.`,
     fr: `Vous pouvez garder ${MAX_VEHICLES} véhicules. Retirez-en un d’abord.`,
   });
+
+export const vehicleInSeries = (): Refusal =>
+  new Refusal(409, 'vehicle_in_series', {
+    en: 'A weekly trip uses this vehicle. Give it another vehicle, or end it, first.',
+    fr: 'Un trajet hebdomadaire utilise ce véhicule. Choisissez-lui un autre véhicule ou mettez-y fin d’abord.',
+  });
