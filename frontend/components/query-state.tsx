@@ -43,7 +43,9 @@ export function QueryState<Query extends Loading<unknown>>({ query, children }: 
       title={t('common.loadFailed')}
       message={describeError(error)}
     >
-      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
+      {!hasCode(error, 'not_found') && (
+        <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
+      )}
     </EmptyState>
   );
 }
