@@ -1,4 +1,4 @@
-// Finding a ride: places, results, filters, alerts and Trip detail. The sandbox is shared, so each test has its own road.
+// Finding a ride: places, results, filters, alerts and Trip detail.
 import { listMyBookingsContract } from '@carpool/domain/contracts/booking-contract';
 import { searchContract } from '@carpool/domain/contracts/search-contract';
 import { formatCents } from '@carpool/domain/utils/money';
