@@ -5,8 +5,10 @@ import {
   verifyCodeContract,
 } from '@carpool/domain/contracts/auth-contract';
 import { getMeContract } from '@carpool/domain/contracts/user-contract';
+import { jest } from '@jest/globals';
 import { ApiClient } from '../../harness/api-client';
 import { startTestApp, type TestApp } from '../../harness/test-app';
+import { identify } from '../service/session-service';
 
 let server: TestApp;
 beforeAll(async () => {
@@ -100,4 +102,13 @@ test('signing out ends that device’s tokens at once, and no other’s', async 
   expect((await new ApiClient(server.url, phone.sessionToken).attempt(getMeContract, {})).status).toBe(401);
   expect((await server.attempt(refreshTokensContract, { refreshToken: phone.refreshToken })).status).toBe(401);
   expect((await new ApiClient(server.url, tablet.sessionToken).attempt(getMeContract, {})).status).toBe(200);
+});
+
+test('a token that has worked stops working when it expires', async () => {
+  const user = await server.createUser();
+  await user.call(getMeContract, {});
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61 * 60_000);
+  await expect(
+    identify(server.app, user.signedIn.sessionToken).finally(() => later.mockRestore()),
+  ).rejects.toMatchObject({ status: 401 });
 });

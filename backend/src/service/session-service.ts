@@ -1,7 +1,7 @@
 // Sessions: a short-lived signed token that names one, and a refresh token that changes at every use.
 import type { Tokens } from '@carpool/domain/contracts/auth-contract';
 import { signInRequired } from '@carpool/domain/refusals/common-refusals';
-import { addMs, DAY_MS } from '@carpool/domain/utils/duration';
+import { addMs, DAY_MS, SECOND_MS } from '@carpool/domain/utils/duration';
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import { perApp, type AppContext } from '../config/context';
@@ -14,6 +14,7 @@ const SESSION_TOKEN_SEC = 60 * 60;
 const REFRESH_TOKEN_MS = 90 * DAY_MS;
 /** Changes are announced on the bus; this only bounds the harm of an announcement that was lost. */
 const STANDING_CACHE_MS = 30_000;
+const CACHED_USERS = 50_000;
 
 interface Claims {
   sub: string;
@@ -22,7 +23,7 @@ interface Claims {
 }
 
 const standingsOf = perApp((app) => {
-  const standings = new LRUCache<string, Promise<Standing | null>>({ max: 50_000, ttl: STANDING_CACHE_MS });
+  const standings = new LRUCache<string, Promise<Standing | null>>({ max: CACHED_USERS, ttl: STANDING_CACHE_MS });
   app.bus.on('user:changed', (userId) => standings.delete(userId));
   return standings;
 });
@@ -65,12 +66,23 @@ export function signOut(app: AppContext, viewer: Viewer): Promise<void> {
   return inTransaction(app, (tx) => endSessions(app, tx, viewer.id, viewer.sessionId));
 }
 
-function readClaims(app: AppContext, token: string): Claims {
+function verifyToken(app: AppContext, token: string): Claims {
   try {
     return jwt.verify(token, app.keys.sessionKey, { algorithms: ['HS256'] }) as Claims;
   } catch {
     throw signInRequired();
   }
+}
+
+/** A token is sent many times, and its signature needs checking only once. */
+const claimsOf = perApp(
+  (app) => new LRUCache<string, Claims>({ max: CACHED_USERS, memoMethod: (token) => verifyToken(app, token) }),
+);
+
+function readClaims(app: AppContext, token: string): Claims {
+  const claims = claimsOf(app).memo(token);
+  if (claims.exp * SECOND_MS <= Date.now()) throw signInRequired();
+  return claims;
 }
 
 function loadStanding(app: AppContext, userId: string): Promise<Standing | null> {
@@ -96,6 +108,6 @@ export async function identify(app: AppContext, token: string): Promise<Viewer> 
     sessionId: sid,
     isVerified: standing.idStatus === 'verified',
     isAgent: standing.isAgent,
-    tokenExpiresAtMs: exp * 1000,
+    tokenExpiresAtMs: exp * SECOND_MS,
   };
 }
