@@ -37,5 +37,14 @@ test('a ferry’s queue and crossing are told from the open road', () => {
 });
 
 test('only roads whose line is in doubt get more room', () => {
-  expect(toPlaces('red-deer-ab', 'drummondville-qc').map(findRoadDoubtM)).toEqual([3000, 0]);
+  expect(findRoadDoubtM({ lat: 45.645, lng: -75.02 })).toBe(3000);
+  expect(toPlaces('red-deer-ab', 'drummondville-qc').map(findRoadDoubtM)).toEqual([0, 0]);
+});
+
+test.each([
+  ['Gasoline Alley on Highway 2', 'calgary-ab', 'edmonton-ab', 52.20833, -113.81639],
+  ['DriveBC’s Elkhart camera on Highway 97C', 'vancouver-bc', 'kelowna-bc', 49.88838, -120.32459],
+  ['DriveBC’s Pennask Summit camera on Highway 97C', 'vancouver-bc', 'kelowna-bc', 49.9093, -120.02417],
+])('the route passes the published position of %s', (_spot, from, to, lat, lng) => {
+  expect(locateOnRoute(planRoute(toPlaces(from, to)), { lat, lng }).offM).toBeLessThan(300);
 });
