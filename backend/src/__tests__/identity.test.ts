@@ -1,5 +1,6 @@
 import { getMeContract, submitIdentityContract } from '@carpool/domain/contracts/user-contract';
 import sharp from 'sharp';
+import { queueCheck } from '../../harness/console-fixtures';
 import { createPicture } from '../../harness/pictures';
 import { startTestApp, type TestApp } from '../../harness/test-app';
 import type { UserClient } from '../../harness/api-client';
@@ -78,5 +79,19 @@ test('bad input names its field and costs no try', async () => {
     '413 selfie',
     '400 document',
   ]);
+  expect(await user.call(getMeContract, {})).toMatchObject({ idStatus: 'none', idTriesLeft: 3 });
+});
+
+test('photos that nobody decides on go after 30 days, at no cost to their owner, and spent codes go too', async () => {
+  const user = await queueCheck(server);
+  const countKept = async () => [
+    await server.app.db.identityCheck.count(),
+    Math.min(1, await server.app.db.signInCode.count()),
+  ];
+  expect(await countKept()).toEqual([1, 1]);
+  await server.advance(29 * 24 * 60);
+  expect(await countKept()).toEqual([1, 0]);
+  await server.advance(24 * 60 + 1);
+  expect(await countKept()).toEqual([0, 0]);
   expect(await user.call(getMeContract, {})).toMatchObject({ idStatus: 'none', idTriesLeft: 3 });
 });

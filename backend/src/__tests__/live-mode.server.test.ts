@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { sendCodeContract, verifyCodeContract } from '@carpool/domain/contracts/auth-contract';
+import { decideCheckContract, viewPhotosContract } from '@carpool/domain/contracts/console-queue-contract';
 import { getTermsContract, readyContract } from '@carpool/domain/contracts/service-contract';
 import { getMeContract, submitIdentityContract } from '@carpool/domain/contracts/user-contract';
 import getPort from 'get-port';
@@ -144,9 +145,13 @@ test('phones sign in only through the operator’s SMS adapter', async () => {
   });
 });
 
-test('the agent role comes from the command', async () => {
+test('an agent made by the command approves the check, which erases its photos', async () => {
   await runCarpool(['agent', 'add', ' Agent@Example.com'], env);
-  expect((await (await signInByMail('agent@example.com')).call(getMeContract, {})).isAgent).toBe(true);
+  const [agent, user] = [await signInByMail('agent@example.com'), await signInByMail('live@example.com')];
+  await agent.call(viewPhotosContract, { id: user.id });
+  await agent.call(decideCheckContract, { id: user.id, approved: true });
+  expect((await user.call(getMeContract, {})).idStatus).toBe('verified');
+  expect(await runSql(database.url, 'SELECT FROM identity_checks')).toEqual([]);
 });
 
 test('replies carry security headers, and CORS only for listed origins', async () => {
