@@ -10,7 +10,6 @@ import { bookSeat, confirmSeat, readIntents } from '../backend/harness/booking-f
 import { queueCheck, writeToSupport } from '../backend/harness/console-fixtures';
 import { startRide } from '../backend/harness/ride-fixtures';
 import { createScene } from '../backend/harness/samples/scene';
-import { startServer } from '../backend/harness/server-process';
 import { connectAs } from '../backend/harness/socket-client';
 import { findRoadPoint, stayAt } from '../backend/harness/tracking-fixtures';
 import { publishTrip } from '../backend/harness/trip-fixtures';
@@ -20,15 +19,7 @@ const DESK = { viewport: { width: 1366, height: 800 } };
 const signInAgent = (sandbox: ApiClient) => sandbox.signIn('agent@demo.example');
 
 const test = base.extend<{ openDesk: (path: string, options?: BrowserContextOptions) => Promise<Page> }>({
-  sandbox: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await startServer({ DEMO_DATA: '1' });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  sandboxEnv: { DEMO_DATA: '1' },
   openDesk: ({ sandbox, openAs }, use) =>
     use(async (path, options) => openAs(await signInAgent(sandbox), `/console/${path}`, { ...DESK, ...options })),
 });
@@ -127,7 +118,7 @@ test('an SOS shows at once on any page, with its trip and position', async ({ sa
   await expect(desk.getByText('No open alerts')).toBeVisible();
 });
 
-test('an identity check is rejected, given more tries, then approved', async ({ sandbox, openDesk }) => {
+test('an identity check is rejected, given more tries, then approved', async ({ sandbox, openAs, openDesk }) => {
   const user = await queueCheck(sandbox);
   const desk = await openDesk('checks');
   await button(desk, 'Show the photos').click();
@@ -144,11 +135,15 @@ test('an identity check is rejected, given more tries, then approved', async ({ 
   await expect(desk.getByRole('main')).toContainText(/Gave more tries.*Rejected an identity.*Viewed ID photos/);
 
   await queueCheck(sandbox, user);
+  await user.call(updateMeContract, { name: 'Test Applicant' });
+  const phone = await openAs(user, '/app/identity');
+  await expect(phone.getByRole('heading', { name: 'Verification pending' })).toBeVisible();
   await link(desk, 'Identity checks').click();
   await button(desk, 'Show the photos').click();
   await button(desk, 'Approve').click();
   await expect(desk.getByText('No checks are pending')).toBeVisible();
   expect(await user.call(getMeContract, {})).toMatchObject({ idStatus: 'verified', idTriesLeft: 3 });
+  await expect(phone.getByRole('heading', { name: 'You’re verified' })).toBeVisible();
 });
 
 test('a no-show report ends in a withheld earning and a suspension, which is then lifted', async ({

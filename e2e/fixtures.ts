@@ -3,16 +3,19 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { UserClient } from '../backend/harness/api-client';
 import { toStorageState } from '../backend/harness/browser-session';
+import type { Env } from '../backend/harness/carpool-command';
 import { startServer, type ServerProcess } from '../backend/harness/server-process';
 
 /** Opens a path such as `/app/trips` in a browser of its own, signed in as that user. */
 type OpenAs = (user: UserClient, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 
-export const test = base.extend<{ sandbox: ServerProcess; openAs: OpenAs }>({
+export const test = base.extend<{ sandboxEnv: Env; sandbox: ServerProcess; openAs: OpenAs }>({
+  sandboxEnv: [{}, { option: true }],
+
   sandbox: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await startServer();
+    async ({ sandboxEnv }, use) => {
+      const server = await startServer(sandboxEnv);
       await use(server);
       await server.stop();
     },
