@@ -13,7 +13,6 @@ export const test = base.extend<{ sandboxEnv: Env; sandbox: ServerProcess; openA
   sandboxEnv: [{}, { option: true }],
 
   sandbox: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({ sandboxEnv }, use) => {
       const server = await startServer(sandboxEnv);
       await use(server);
