@@ -112,9 +112,10 @@ test('a driver’s trips may follow each other but not overlap, unless one is ca
   const driver = await server.createUser();
   const first = await publishTrip(driver);
   const overlapping = await draftTrip(driver, { time: '06:00' });
+  const day = new Date(overlapping.date).toLocaleDateString('en-US', { dateStyle: 'long', timeZone: 'UTC' });
   expect((await driver.attempt(publishTripContract, overlapping)).error).toMatchObject({
     code: 'trips_overlap',
-    message: expect.stringContaining(`${overlapping.date} 08:00`),
+    message: expect.stringContaining(`${day} at 8:00 a.m.`),
   });
   await publishTrip(driver, { time: first.arriveAt.slice(11, 16) });
   await driver.call(cancelTripContract, { id: first.id });
