@@ -2,6 +2,8 @@
 const node = {
   testEnvironment: 'node',
   extensionsToTreatAsEsm: ['.ts'],
+  // It adds a key to `process`. Jest fails if that happens between linking `node:process` and evaluating it.
+  setupFiles: ['proper-lockfile'],
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 };
 
