@@ -2,8 +2,7 @@
 const node = {
   testEnvironment: 'node',
   extensionsToTreatAsEsm: ['.ts'],
-  // It adds a key to `process`. Jest fails if that happens between linking `node:process` and evaluating it.
-  setupFiles: ['proper-lockfile'],
+  setupFiles: ['<rootDir>/backend/harness/jest-setup.ts'],
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 };
 
