@@ -9,7 +9,16 @@ import { AppState } from 'react-native';
 import { currentSession, onSignOut } from '../store/session-store';
 import { CACHE_MAX_AGE_MS } from './queries';
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, throttleTime: 250, retry: removeOldestQuery });
+const persister = createAsyncStoragePersister({
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    // Writes are throttled, so one can come due after its user has signed out.
+    setItem: async (key, json) => currentSession() && AsyncStorage.setItem(key, json),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  },
+  throttleTime: 250,
+  retry: removeOldestQuery,
+});
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
@@ -17,8 +26,7 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     // By data, not by status: a failed refetch must not drop what was saved.
-    shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && !meta?.transient && currentSession() !== null,
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
     shouldDehydrateMutation: () => false,
   },
 };
