@@ -1,15 +1,18 @@
 // Stage 1, candidates: among the trips on the road on one date, those that pass near two places in that order.
 import type { IndexedTrip } from './indexed-trip';
 
-/** A trip and the calls worth looking at: `firstPickup` to `lastPickup`, and `firstDropoff` to `lastDropoff`. */
-export interface Candidate {
-  trip: IndexedTrip;
-  /** Its route's calls. */
+/** A route's calls, and those worth looking at: `firstPickup` to `lastPickup`, and `firstDropoff` to `lastDropoff`. */
+export interface Passage {
   calls: Int32Array;
   firstPickup: number;
   lastPickup: number;
   firstDropoff: number;
   lastDropoff: number;
+}
+
+interface Candidate extends Passage {
+  /** The day's trips on that route. */
+  trips: readonly IndexedTrip[];
 }
 
 /** The slots that call in one map cell: pairs of a slot and its first and last call there, packed in one word. */
@@ -44,6 +47,7 @@ export class DaySheet {
   tripCount = 0;
   /** A slot stays when it empties, since a trip comes back to it whenever its seats change. */
   private readonly slots: IndexedTrip[][] = [];
+  private readonly calls: Int32Array[] = [];
   private readonly slotsByKey = new Map<string, IndexedTrip[]>();
   private readonly postings = new Map<number, Postings>();
 
@@ -63,36 +67,42 @@ export class DaySheet {
   }
 
   findCandidates(fromCells: number[], toCells: number[]): Candidate[] {
-    const pickups = this.gatherSpans(fromCells, 0);
-    const dropoffs = this.gatherSpans(toCells, 1);
-    const candidates: Candidate[] = [];
-    for (let slot = 0; slot < this.slots.length; slot += 1) {
-      const firstPickup = getFirst(pickups[slot]!);
-      const lastDropoff = getLast(dropoffs[slot]!);
-      if (firstPickup >= lastDropoff) continue;
-      const lastPickup = getLast(pickups[slot]!);
-      const firstDropoff = getFirst(dropoffs[slot]!);
-      for (const trip of this.slots[slot]!) {
-        candidates.push({ trip, calls: trip.route.calls, firstPickup, lastPickup, firstDropoff, lastDropoff });
+    const pickups = this.clearSpans(0);
+    for (const cell of fromCells) {
+      const { words, length } = this.postings.get(cell) ?? NO_POSTINGS;
+      for (let at = 0; at < length; at += 2) pickups[words[at]!] = join(pickups[words[at]!]!, words[at + 1]!);
+    }
+    const dropoffs = this.clearSpans(1);
+    const found: number[] = [];
+    for (const cell of toCells) {
+      const { words, length } = this.postings.get(cell) ?? NO_POSTINGS;
+      for (let at = 0; at < length; at += 2) {
+        const slot = words[at]!;
+        if (getFirst(pickups[slot]!) >= getLast(words[at + 1]!)) continue;
+        if (dropoffs[slot] === NO_SPAN) found.push(slot);
+        dropoffs[slot] = join(dropoffs[slot]!, words[at + 1]!);
       }
     }
-    return candidates;
+    return found.map((slot) => ({
+      trips: this.slots[slot]!,
+      calls: this.calls[slot]!,
+      firstPickup: getFirst(pickups[slot]!),
+      lastPickup: getLast(pickups[slot]!),
+      firstDropoff: getFirst(dropoffs[slot]!),
+      lastDropoff: getLast(dropoffs[slot]!),
+    }));
   }
 
-  /** By slot, the span of calls within some cells. The two ends of a search each reuse a table. */
-  private gatherSpans(cells: number[], end: 0 | 1): Int32Array {
+  /** A table of call spans by slot. The two ends of a search each reuse one. */
+  private clearSpans(end: 0 | 1): Int32Array {
     if (spanTables[end]!.length < this.slots.length) spanTables[end] = new Int32Array(2 * this.slots.length);
-    const spans = spanTables[end]!.fill(NO_SPAN, 0, this.slots.length);
-    for (const cell of cells) {
-      const { words, length } = this.postings.get(cell) ?? NO_POSTINGS;
-      for (let at = 0; at < length; at += 2) spans[words[at]!] = join(spans[words[at]!]!, words[at + 1]!);
-    }
-    return spans;
+    return spanTables[end]!.fill(NO_SPAN, 0, this.slots.length);
   }
 
   private openSlot(trip: IndexedTrip, firstCall: number): IndexedTrip[] {
     const { cells } = trip.route;
     const slot = this.slots.push([trip]) - 1;
+    this.calls.push(trip.route.calls);
     for (let at = 0; at < cells.length; at += 3) {
       const cell = cells[at]!;
       if (cells[at + 2]! < firstCall) continue;

@@ -6,6 +6,7 @@ import type { IndexedTrip } from './indexed-trip';
 import { isAhead, measureLegDetourMin, priceCalls, timeCall } from './leg-measures';
 import type { MatchQuery, RideQuery } from './match-query';
 import type { Meeting } from './meeting-stage';
+import { unpackRoadHm } from './place-reach';
 
 export interface MeasuredRide extends Meeting {
   trip: IndexedTrip;
@@ -37,8 +38,8 @@ export function measureRide(trip: IndexedTrip, { pickup, dropoff }: Meeting, que
     dropoff,
     pickupMs,
     pickupLocalMin: toLocalMinutes(pickupMs, getPlaceAt(trip.route, pickup).timeZone),
-    pickupHm: query.from.roadHm[getPlaceAt(trip.route, pickup).index]!,
-    dropoffHm: query.to.roadHm[getPlaceAt(trip.route, dropoff).index]!,
+    pickupHm: unpackRoadHm(query.pickupSpots[getPlaceAt(trip.route, pickup).index]!),
+    dropoffHm: unpackRoadHm(query.dropoffSpots[getPlaceAt(trip.route, dropoff).index]!),
     detourMin: measureLegDetourMin(trip, pickup, dropoff),
     seatPriceCents,
     totalCents: priceSeats(seatPriceCents, query.seats).totalCents,

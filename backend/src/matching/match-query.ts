@@ -5,7 +5,7 @@ import { requirePlace } from '../geo/place-catalogue';
 import { DAY_MIN, toWallMinutes } from '../utils/zoned-time';
 import { toPrefsMask } from './indexed-trip';
 import type { Asker } from './leg-measures';
-import { findReach, OUT_OF_REACH, type Reach } from './place-reach';
+import { findReach, tabulateSpots, type Reach, type SpotTable } from './place-reach';
 
 /** The person who searches, as far as that changes the results. */
 export interface Searcher {
@@ -22,8 +22,9 @@ export const STRANGER: Searcher = { userId: null, prefs: [], blockedIds: new Set
 export interface RideQuery extends Asker {
   from: Reach;
   to: Reach;
+  pickupSpots: SpotTable;
+  dropoffSpots: SpotTable;
   seats: number;
-  maxPickupHm: number;
   blockedIds: ReadonlySet<string>;
 }
 
@@ -43,14 +44,17 @@ type RideCriteria = Pick<Criteria, 'from' | 'to' | 'seats' | 'maxPickupKm'>;
 const toMinutes = (time: string): number => toWallMinutes('1970-01-01', time);
 
 export function toRideQuery(criteria: RideCriteria, searcher: Searcher, nowMs: number): RideQuery {
+  const from = findReach(requirePlace(criteria.from, 'from'));
+  const to = findReach(requirePlace(criteria.to, 'to'));
   return {
     nowMs,
     userId: searcher.userId,
     blockedIds: searcher.blockedIds,
-    from: findReach(requirePlace(criteria.from, 'from')),
-    to: findReach(requirePlace(criteria.to, 'to')),
+    from,
+    to,
+    pickupSpots: tabulateSpots(from, to, (criteria.maxPickupKm ?? Infinity) * 10 + 1e-6),
+    dropoffSpots: tabulateSpots(to, from),
     seats: criteria.seats,
-    maxPickupHm: Math.min(OUT_OF_REACH, Math.floor((criteria.maxPickupKm ?? Infinity) * 10 + 1e-6)),
   };
 }
 

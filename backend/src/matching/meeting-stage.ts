@@ -1,13 +1,14 @@
 // Stage 2, meeting points: the pickup and drop-off that best trade the passenger's distance against the driver's detour.
-import type { Candidate } from './day-sheet';
+import type { Passage } from './day-sheet';
 import { getMetresAt, unpackDetourMin, unpackOffRouteM, unpackPlaceIndex } from './indexed-route';
 import type { IndexedTrip } from './indexed-trip';
 import { countBits, maskFreeSeats, measureDetourMin, measureLegDetourMin } from './leg-measures';
 import type { RideQuery } from './match-query';
-import { OUT_OF_REACH, type Reach } from './place-reach';
+import { unpackRoadHm, unpackSlackM, type SpotTable } from './place-reach';
 
 /** Costs are in tenths of a km, and a minute of the driver's weighs as much as half a km of the passenger's. */
 const DETOUR_COST_HM = 5;
+const NO_COST = 0xffff;
 
 /** Two calls of a trip. */
 export interface Meeting {
@@ -15,36 +16,58 @@ export interface Meeting {
   dropoff: number;
 }
 
-/** A call that can serve one end of a ride. */
-interface Option {
-  call: number;
-  detourMin: number;
+interface WeighedMeeting extends Meeting {
   cost: number;
 }
 
-/** A call must be nearer to its own end than to the other, or two close towns would match a car going the wrong way. */
-function canServe(word: number, near: Reach, other: Reach, maxHm: number): boolean {
-  const place = unpackPlaceIndex(word);
-  const hm = near.roadHm[place]!;
-  return hm < other.roadHm[place]! && hm <= maxHm && unpackOffRouteM(word) <= near.slackM[place]!;
+/** The calls of a route that can serve one end of a ride: the first, the last, and the first of the cheapest. */
+interface End {
+  first: number;
+  last: number;
+  cheapest: number;
+  lowestCost: number;
 }
 
-/** In driving order. */
-function listOptions(
-  { trip, calls }: Candidate,
-  first: number,
-  last: number,
-  near: Reach,
-  other: Reach,
-  maxHm: number,
-): Option[] {
-  const options: Option[] = [];
-  for (let call = first; call <= last; call += 1) {
-    if (!canServe(calls[call]!, near, other, maxHm)) continue;
-    const detourMin = measureDetourMin(trip, call);
-    options.push({ call, detourMin, cost: near.roadHm[unpackPlaceIndex(calls[call]!)]! + DETOUR_COST_HM * detourMin });
+/** What all the trips on one route have in common for one search. */
+interface Ends {
+  pickups: End;
+  dropoffs: End;
+}
+
+/** `NO_COST` if the call can't serve that end. */
+function weighCall(word: number, detourMin: number, table: SpotTable): number {
+  const spot = table[unpackPlaceIndex(word)]!;
+  return unpackOffRouteM(word) <= unpackSlackM(spot) ? unpackRoadHm(spot) + DETOUR_COST_HM * detourMin : NO_COST;
+}
+
+/** Search's innermost loop. */
+function findEnd(calls: Int32Array, from: number, to: number, table: SpotTable): End | undefined {
+  let first = -1;
+  let last = -1;
+  let cheapest = -1;
+  let lowestCost = NO_COST;
+  for (let call = from; call <= to; call += 1) {
+    const word = calls[call]!;
+    const cost = weighCall(word, unpackDetourMin(word), table);
+    if (cost === NO_COST) continue;
+    if (first < 0) first = call;
+    last = call;
+    if (cost < lowestCost) {
+      cheapest = call;
+      lowestCost = cost;
+    }
   }
-  return options;
+  return first < 0 ? undefined : { first, last, cheapest, lowestCost };
+}
+
+/** Undefined if no trip on the route can match. */
+export function findEnds(passage: Passage, query: RideQuery): Ends | undefined {
+  const { calls } = passage;
+  const pickups = findEnd(calls, passage.firstPickup, passage.lastPickup, query.pickupSpots);
+  if (!pickups) return undefined;
+  const firstDropoff = Math.max(passage.firstDropoff, pickups.first + 1);
+  const dropoffs = findEnd(calls, firstDropoff, passage.lastDropoff, query.dropoffSpots);
+  return dropoffs && { pickups, dropoffs };
 }
 
 function hasSeats(trip: IndexedTrip, pickup: number, dropoff: number, query: RideQuery): boolean {
@@ -60,63 +83,45 @@ function fits(trip: IndexedTrip, pickup: number, dropoff: number, query: RideQue
 }
 
 /** The cheapest pair that fits; among equals, the earliest. */
-function searchPairs(candidate: Candidate, query: RideQuery): (Meeting & { cost: number }) | undefined {
-  const { trip, firstPickup, lastPickup, lastDropoff } = candidate;
-  const pickups = listOptions(candidate, firstPickup, lastPickup, query.from, query.to, query.maxPickupHm);
-  if (pickups.length === 0) return undefined;
-  const firstDropoff = Math.max(candidate.firstDropoff, pickups[0]!.call + 1);
-  const dropoffs = listOptions(candidate, firstDropoff, lastDropoff, query.to, query.from, OUT_OF_REACH);
-  // The car goes the other way, or even the shortest leg lacks seats.
-  if (dropoffs.length === 0 || !hasSeats(trip, pickups.at(-1)!.call, dropoffs[0]!.call, query)) return undefined;
-  let best: ReturnType<typeof searchPairs>;
-  const lowestDropoffCost = dropoffs.reduce((lowest, { cost }) => Math.min(lowest, cost), OUT_OF_REACH);
-  for (const pickup of pickups) {
-    if (best && pickup.cost + lowestDropoffCost >= best.cost) continue;
-    const detourLeftMin = trip.detourLeftMin - pickup.detourMin;
-    for (const dropoff of dropoffs) {
-      const cost = pickup.cost + dropoff.cost;
-      if (dropoff.detourMin > detourLeftMin || (best && cost >= best.cost)) continue;
-      if (fits(trip, pickup.call, dropoff.call, query)) best = { pickup: pickup.call, dropoff: dropoff.call, cost };
+function searchPairs(trip: IndexedTrip, { pickups, dropoffs }: Ends, query: RideQuery): WeighedMeeting | undefined {
+  // Even the shortest leg lacks seats.
+  if (!hasSeats(trip, pickups.last, dropoffs.first, query)) return undefined;
+  const { calls } = trip.route;
+  const lowestDropoffCost = trip.liveCalls.length === 0 ? dropoffs.lowestCost : 0;
+  let best: WeighedMeeting | undefined;
+  let lowestCost = NO_COST;
+  for (let pickup = pickups.first; pickup <= pickups.last; pickup += 1) {
+    const pickupMin = measureDetourMin(trip, pickup);
+    const pickupCost = weighCall(calls[pickup]!, pickupMin, query.pickupSpots);
+    if (pickupCost + lowestDropoffCost >= lowestCost || pickupMin > trip.detourLeftMin) continue;
+    for (let dropoff = Math.max(dropoffs.first, pickup + 1); dropoff <= dropoffs.last; dropoff += 1) {
+      const dropoffMin = measureDetourMin(trip, dropoff);
+      if (pickupMin + dropoffMin > trip.detourLeftMin) continue;
+      const cost = pickupCost + weighCall(calls[dropoff]!, dropoffMin, query.dropoffSpots);
+      if (cost >= lowestCost || !fits(trip, pickup, dropoff, query)) continue;
+      best = { pickup, dropoff, cost };
+      lowestCost = cost;
     }
   }
   return best;
 }
 
-/** The first of the cheapest calls by distance and detour alone, or -1 if none is in reach. Search's innermost loop. */
-function guessCall(calls: Int32Array, first: number, last: number, { roadHm }: Reach): number {
-  let cheapest = -1;
-  let lowestCost = OUT_OF_REACH;
-  for (let call = first; call <= last; call += 1) {
-    const word = calls[call]!;
-    const cost = roadHm[unpackPlaceIndex(word)]! + DETOUR_COST_HM * unpackDetourMin(word);
-    if (cost < lowestCost) {
-      cheapest = call;
-      lowestCost = cost;
-    }
-  }
-  return cheapest;
-}
-
-/** What `searchPairs` gives. The cheapest call at each end mostly passes every check, and then no pair can beat them. */
-export function chooseMeeting(candidate: Candidate, query: RideQuery): Meeting | undefined {
-  const { trip, calls } = candidate;
-  const { from, to } = query;
-  const pickup = guessCall(calls, candidate.firstPickup, candidate.lastPickup, from);
-  const dropoff = pickup < 0 ? -1 : guessCall(calls, candidate.firstDropoff, candidate.lastDropoff, to);
-  if (dropoff < 0) return undefined;
-  const isBest =
-    trip.liveCalls.length === 0 &&
-    canServe(calls[pickup]!, from, to, query.maxPickupHm) &&
-    canServe(calls[dropoff]!, to, from, OUT_OF_REACH) &&
-    fits(trip, pickup, dropoff, query);
-  return isBest ? { pickup, dropoff } : searchPairs(candidate, query);
+/** What `searchPairs` gives. The route's cheapest call at each end mostly fits, and then no pair can beat them. */
+export function chooseMeeting(trip: IndexedTrip, ends: Ends, query: RideQuery): Meeting | undefined {
+  const pickup = ends.pickups.cheapest;
+  const dropoff = ends.dropoffs.cheapest;
+  const isBest = trip.liveCalls.length === 0 && fits(trip, pickup, dropoff, query);
+  return isBest ? { pickup, dropoff } : searchPairs(trip, ends, query);
 }
 
 /** Each usable pickup on a trip with its best drop-off, best first. */
 export function listMeetings(trip: IndexedTrip, query: RideQuery): Meeting[] {
   const { calls } = trip.route;
-  const anyDropoff = { trip, calls, firstDropoff: 0, lastDropoff: calls.length - 1 };
+  const anyDropoff = { calls, firstDropoff: 0, lastDropoff: calls.length - 1 };
   return [...calls.keys()]
-    .flatMap((call) => searchPairs({ ...anyDropoff, firstPickup: call, lastPickup: call }, query) ?? [])
+    .flatMap((call) => {
+      const ends = findEnds({ ...anyDropoff, firstPickup: call, lastPickup: call }, query);
+      return (ends && searchPairs(trip, ends, query)) ?? [];
+    })
     .sort((a, b) => a.cost - b.cost);
 }

@@ -3,7 +3,7 @@ import type { IndexedTrip } from './indexed-trip';
 import { isAhead } from './leg-measures';
 import { hasRequiredPrefs, isOfferedTo, measureRide, passesFilters, type MeasuredRide } from './limit-stage';
 import type { MatchQuery, RideQuery } from './match-query';
-import { chooseMeeting, listMeetings } from './meeting-stage';
+import { chooseMeeting, findEnds, listMeetings } from './meeting-stage';
 import type { Page } from './page-stage';
 import { scoreRide } from './score-stage';
 import type { TripIndex } from './trip-index';
@@ -12,10 +12,13 @@ import type { TripIndex } from './trip-index';
 export function findRides(index: TripIndex, query: MatchQuery): MeasuredRide[] {
   const rides: MeasuredRide[] = [];
   for (const candidate of index.findSheet(query.day)?.findCandidates(query.from.cells, query.to.cells) ?? []) {
-    const { trip } = candidate;
-    const meeting = hasRequiredPrefs(trip, query) && isOfferedTo(trip, query) && chooseMeeting(candidate, query);
-    const ride = meeting && measureRide(trip, meeting, query);
-    if (ride && passesFilters(ride, query)) rides.push(ride);
+    const ends = findEnds(candidate, query);
+    if (!ends) continue;
+    for (const trip of candidate.trips) {
+      const meeting = hasRequiredPrefs(trip, query) && isOfferedTo(trip, query) && chooseMeeting(trip, ends, query);
+      const ride = meeting && measureRide(trip, meeting, query);
+      if (ride && passesFilters(ride, query)) rides.push(ride);
+    }
   }
   return rides;
 }
