@@ -1,6 +1,7 @@
 // Serves one row of a route table: access, rate limit, input, controller, reply.
 import { parseInput } from '@carpool/domain/utils/validation';
 import type { Request, RequestHandler } from 'express';
+import * as z from 'zod';
 import { perApp, type AppContext } from '../config/context';
 import { JsonText } from '../controller/controller';
 import { readBody } from '../middleware/body-middleware';
@@ -34,6 +35,7 @@ export const requestsInFlight = perApp(() => ({ count: 0 }));
 export function createRouteHandler(app: AppContext, route: Route): RequestHandler {
   const { contract, controller, cacheSec } = route;
   const isWrite = contract.method === 'POST';
+  const inputSchema = z.compile(contract.input);
   const inFlight = requestsInFlight(app);
   return async (request, response) => {
     inFlight.count += 1;
@@ -44,7 +46,7 @@ export function createRouteHandler(app: AppContext, route: Route): RequestHandle
       const { fields, files } = isWrite
         ? await readBody(request, response, contract.files)
         : { fields: request.query, files: [] };
-      const input = parseInput(contract.input, { ...fields, ...request.params });
+      const input = parseInput(inputSchema, { ...fields, ...request.params });
       const work = async (): Promise<string> => {
         try {
           const data = await controller({ app, input, viewer, files, language: exchange.language });
