@@ -198,7 +198,8 @@ describe('SOS', () => {
     for (const mate of mates) await sender.call(addContactContract, { name: 'Mate', phoneOrEmail: mate.user.contact });
     const mateSockets = await Promise.all(mates.map(listen));
     const agents = await listen(await makeAgent(await sandbox.createUser()));
-    const { token } = await sender.call(tracking.shareTripContract, { id });
+    const { token, sentTo } = await sender.call(tracking.shareTripContract, { id });
+    expect(sentTo).toHaveLength(3);
 
     const sos = await sender.call(sendSosContract, { id, lat: 45.88, lng: -72.48 });
     await sender.call(answerFineContract, { id });
@@ -217,6 +218,25 @@ describe('SOS', () => {
       ]).toEqual([]);
       expect((await sandbox.readOutbox(mate.user.contact)).join()).not.toMatch(/SOS|I’m fine|\/share\//);
     }
+  });
+
+  test('a link that was sent to a contact who then joins the car goes on working, without the SOS', async () => {
+    const [driver, sender, mate] = [await sandbox.createUser(), await sandbox.createUser(), await sandbox.createUser()];
+    const trip = await publishImminentTrip(driver);
+    await confirmSeat(sender, driver, trip);
+    const friend = await addFriend(sender);
+    await sender.call(addContactContract, { name: 'Mate', phoneOrEmail: mate.user.contact });
+    const { token, sentTo } = await sender.call(tracking.shareTripContract, trip);
+    expect((await sandbox.readOutbox(mate.user.contact)).join()).toContain(token);
+    await confirmSeat(mate, driver, trip, { seatNumbers: [2] });
+
+    await sender.call(sendSosContract, { id: trip.id });
+
+    expect((await sandbox.call(tracking.getSharedTripContract, { token })).alerts).toEqual([]);
+    expect(await readAlerts(mate.user.contact)).toEqual([]);
+    expect(await readAlerts(friend)).toEqual([expect.stringMatching(/^SOS/)]);
+    expect(await listKinds({ passenger: sender, trip })).toEqual(['sos']);
+    expect(await sender.call(tracking.shareTripContract, trip)).toMatchObject({ token, sentTo });
   });
 
   test('repeated presses are one alert, at the last known position, until "I’m fine"', async () => {

@@ -23,8 +23,9 @@ export function insertShare(db: Db, tripId: string, userId: string, token: strin
   return db.locationShare.create({ data: { tripId, userId, token } });
 }
 
-export async function markShareSent(db: Db, id: string, contactIds: string[]): Promise<void> {
-  await db.locationShare.updateMany({ where: { id }, data: { sentTo: contactIds } });
+/** Adds to the contacts who hold the link. */
+export function markShareSent(db: Db, { id, sentTo }: ShareRow, contactIds: string[]): Promise<ShareRow> {
+  return db.locationShare.update({ where: { id }, data: { sentTo: [...new Set([...sentTo, ...contactIds])] } });
 }
 
 export async function markShareRevoked(db: Db, id: string): Promise<void> {

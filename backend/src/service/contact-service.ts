@@ -28,8 +28,22 @@ export async function removeContact(app: AppContext, userId: string, id: string)
   if ((await deleteContacts(app.db, { userId, id })) === 0) throw notFound();
 }
 
+/** The ids of a traveller's contacts who are in the same car, and the other contacts. */
+export async function sortContacts(
+  db: Db,
+  traveller: Traveller,
+): Promise<{ inCarIds: string[]; outside: TrustedContact[] }> {
+  const mates = listCarMates(traveller).map(({ contact }) => contact);
+  const contacts = await findContacts(db, traveller.user.id);
+  const isInCar = ({ phoneOrEmail }: TrustedContact): boolean => mates.includes(phoneOrEmail);
+  return {
+    inCarIds: contacts.filter(isInCar).map(({ id }) => id),
+    outside: contacts.filter((contact) => !isInCar(contact)),
+  };
+}
+
 /**
- * Writes to a traveller's contacts, in the traveller's language, and returns the ids of all of them.
+ * Writes to a traveller's contacts, in the traveller's language, and returns the ids of those written to.
  * A contact who is in the same car gets nothing, since even a link would show them an SOS.
  */
 export async function writeToContacts(
@@ -38,11 +52,9 @@ export async function writeToContacts(
   letter: Letter,
   skippedIds: string[] = [],
 ): Promise<string[]> {
-  const inCar = listCarMates(traveller).map(({ contact }) => contact);
-  const contacts = await findContacts(db, traveller.user.id);
-  for (const { id, phoneOrEmail } of contacts) {
-    if (skippedIds.includes(id) || inCar.includes(phoneOrEmail)) continue;
+  const readers = (await sortContacts(db, traveller)).outside.filter(({ id }) => !skippedIds.includes(id));
+  for (const { phoneOrEmail } of readers) {
     await queueLetter(db, phoneOrEmail, traveller.user.language as Language, { ...letter, urgent: true });
   }
-  return contacts.map(({ id }) => id);
+  return readers.map(({ id }) => id);
 }

@@ -14,7 +14,7 @@ import type { Course, Fix } from '../tracking/car-watch';
 import { toPing } from '../tracking/ping-batch';
 import { canSeeCar, cutLine, estimateArrivalMs, hasArrived, isUpstream, toSpan } from '../tracking/ride-span';
 import { toZonedIso } from '../utils/zoned-time';
-import { findSharer, toShare } from './share-service';
+import { findSharer, isHeldInCar, toShare } from './share-service';
 import { getCourse, isOpen, requireTraveller, type Traveller } from './traveller-service';
 
 export function toAlert({ id, tripId, userId, kind, at, lat, lng, fineAt }: AlertRow): SafetyAlert {
@@ -98,7 +98,7 @@ export async function getLiveTrip(
     role: traveller.isDriver ? 'driver' : 'passenger',
     track: describeTrack(traveller, course),
     threadId: traveller.ride.threadId,
-    share: share && toShare(app, share, traveller),
+    share: share && (await toShare(app, share, traveller)),
     isOpen: isTripOpen,
   };
 }
@@ -110,8 +110,11 @@ export async function getSharedTrip(app: AppContext, token: string, language: La
   if (!traveller) throw shareEnded();
   const { trip, user, isDriver } = traveller;
   const course = await getCourse(app, trip);
+  const view = await describeRide(app, traveller, course, locateTraveller(traveller, course, share), language);
+  const hidesSos = view.alerts.length > 0 && (await isHeldInCar(app.db, share, traveller));
   return {
-    ...(await describeRide(app, traveller, course, locateTraveller(traveller, course, share), language)),
+    ...view,
+    alerts: hidesSos ? view.alerts.filter(({ kind }) => kind !== 'sos') : view.alerts,
     travellerName: user.name,
     driverName: isDriver ? null : trip.driver.name,
     vehicle: trip.vehicle,

@@ -36,7 +36,7 @@ export async function raiseAlert(
     traveller,
     writeContactAlert(traveller, alert, share && toShareUrl(app, share)),
   );
-  if (share) await markShareSent(db, share.id, sentTo);
+  if (share) await markShareSent(db, share, sentTo);
   afterCommit(() => tellAgents(app, traveller, 'alert:new', alert));
   // After an SOS the sender's own phone stays silent too: a chime could give them away.
   if (facts.kind !== 'sos') {

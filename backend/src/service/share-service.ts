@@ -10,7 +10,7 @@ import * as shares from '../dao/share-dao';
 import { findStartedTrips } from '../dao/traveller-dao';
 import { readPings } from '../tracking/ping-batch';
 import { randomToken } from '../utils/keys';
-import { writeToContacts } from './contact-service';
+import { sortContacts, writeToContacts } from './contact-service';
 import { writeShareLetter } from './safety-letters';
 import {
   AFTER_TRIP_MS,
@@ -24,10 +24,17 @@ import {
 
 export const toShareUrl = (app: AppContext, { token }: shares.ShareRow): string => `${app.publicUrl()}/share/${token}`;
 
-export function toShare(app: AppContext, share: shares.ShareRow, { trip }: Traveller): LocationShare {
-  const { id, tripId, userId, token, sentTo } = share;
+export async function toShare(app: AppContext, share: shares.ShareRow, traveller: Traveller): Promise<LocationShare> {
+  const { id, tripId, userId, token } = share;
+  const { trip } = traveller;
   const [expiresAt, active] = [findClosingTime(trip).toISOString(), !share.revoked && isOpen(trip, app.clock.now())];
+  const sentTo = [...new Set([...share.sentTo, ...(await sortContacts(app.db, traveller)).inCarIds])];
   return { id, tripId, userId, token, url: toShareUrl(app, share), expiresAt, active, sentTo };
+}
+
+/** True once a contact who was sent the link has joined the same car. */
+export async function isHeldInCar(db: Db, share: shares.ShareRow, traveller: Traveller): Promise<boolean> {
+  return (await sortContacts(db, traveller)).inCarIds.some((id) => share.sentTo.includes(id));
 }
 
 /** The link's owner, for as long as the link works. */
@@ -43,18 +50,13 @@ export async function openShare(db: Db, { trip, user }: Traveller): Promise<shar
 
 export async function shareTrip(app: AppContext, userId: string, tripId: string): Promise<LocationShare> {
   const traveller = await requireTraveller(app, tripId, userId);
-  return inTransaction(app, async ({ db }) => {
+  const sent = await inTransaction(app, async ({ db }) => {
     await lockTraveller(db, traveller, app.clock.now());
     const share = await openShare(db, traveller);
-    const sentTo = await writeToContacts(
-      db,
-      traveller,
-      writeShareLetter(traveller, toShareUrl(app, share)),
-      share.sentTo,
-    );
-    await shares.markShareSent(db, share.id, sentTo);
-    return toShare(app, { ...share, sentTo }, traveller);
+    const letter = writeShareLetter(traveller, toShareUrl(app, share));
+    return shares.markShareSent(db, share, await writeToContacts(db, traveller, letter, share.sentTo));
   });
+  return toShare(app, sent, traveller);
 }
 
 async function requireOwnShare(app: AppContext, userId: string, id: string): Promise<shares.ShareRow> {

@@ -55,7 +55,7 @@ const shareSchema = z.object({
   /** An hour after the trip ends; until then, an hour after it would complete by itself. */
   expiresAt: z.string(),
   active: z.boolean(),
-  /** The trusted contacts that the user had when it was last sent. */
+  /** The trusted contacts who were sent it, and those who are in the same car and so never will be. */
   sentTo: z.array(z.uuid()),
 });
 export type LocationShare = z.infer<typeof shareSchema>;
