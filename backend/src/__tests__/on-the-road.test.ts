@@ -6,6 +6,7 @@ import { getLiveTripContract, shareTripContract } from '@carpool/domain/contract
 import { deleteMeContract } from '@carpool/domain/contracts/user-contract';
 import { advanceTo, bookSeat, confirmSeat } from '../../harness/booking-fixtures';
 import { publishImminentTrip, startRide } from '../../harness/ride-fixtures';
+import { insertBlock } from '../dao/moderation-dao';
 import { useMoneyServer } from './money-setup';
 
 const { server, setUp } = useMoneyServer();
@@ -50,6 +51,20 @@ test('a block after the pickup time does not pay out a promo on a trip that was 
   await advanceTo(driver, trip.arriveAt, 31 * 60);
   expect(await driver.call(getBookingContract, withPromo)).toMatchObject({ earningCents: 2000, earningState: 'held' });
   expect(await driver.call(getBookingContract, without)).toMatchObject({ earningCents: 2000, earningState: 'due' });
+});
+
+test('a block that was stored just before a crash still cancels its booking, and no other', async () => {
+  const { driver, ana, ben, trip } = await setUp();
+  const blocked = await confirmSeat(ana, driver, trip);
+  const other = await confirmSeat(ben, driver, trip, { seatNumbers: [2] });
+  const { db, clock } = server().app;
+  await insertBlock(db, { blockerId: driver.id, blockedId: ana.id }, clock.now());
+
+  await server().advance(1);
+
+  const cancelled = { status: 'cancelled', refundedCents: blocked.totalCents };
+  expect(await ana.call(getBookingContract, blocked)).toMatchObject(cancelled);
+  expect(await ben.call(getBookingContract, other)).toMatchObject({ status: 'confirmed' });
 });
 
 test('the notice of a cancellation by deletion says whom it is from', async () => {

@@ -1,4 +1,5 @@
 // Blocks and reports.
+import { LIVE_STATUSES } from '@carpool/domain/rules/booking-rules';
 import type { Prisma } from '../generated/client';
 import type { Db } from './database';
 import { PERSON_COLUMNS, type PersonRow } from './user-dao';
@@ -14,6 +15,15 @@ export function countOtherBlocks(db: Db, { blockerId, blockedId }: BlockKey): Pr
 
 export async function insertBlock(db: Db, key: BlockKey, createdAt: Date): Promise<void> {
   await db.block.createMany({ data: [{ ...key, createdAt }], skipDuplicates: true });
+}
+
+/** Blocks between two people who still have a live booking together, oldest first. */
+export function findUnsettledBlocks(db: Db): Promise<BlockKey[]> {
+  return db.$queryRaw`
+    SELECT blocker_id AS "blockerId", blocked_id AS "blockedId" FROM blocks WHERE EXISTS (
+      SELECT FROM bookings WHERE status = ANY (${LIVE_STATUSES})
+        AND (passenger_id, driver_id) IN ((blocker_id, blocked_id), (blocked_id, blocker_id))
+    ) ORDER BY created_at`;
 }
 
 export async function deleteBlock(db: Db, where: BlockKey): Promise<boolean> {

@@ -5,6 +5,7 @@ import { sendDueLetters } from '../service/delivery-service';
 import { completeOverdueTrips } from '../service/driving-service';
 import { expireHolds } from '../service/hold-service';
 import { dropUndecidedChecks } from '../service/identity-service';
+import { settleBlocks } from '../service/moderation-service';
 import { sendDueNotices } from '../service/notice-service';
 import { finishOverdueSteps } from '../service/payment-step-service';
 import { payDueEarnings } from '../service/payout-service';
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   { name: 'drop-undecided-identity-checks', everyMs: 10 * MINUTE_MS, run: dropUndecidedChecks },
   { name: 'erase-expired-records', everyMs: 10 * MINUTE_MS, run: eraseExpiredRecords },
   { name: 'settle-closed-accounts', everyMs: MINUTE_MS, run: settleOverdueAccounts },
+  { name: 'settle-blocks', everyMs: MINUTE_MS, run: settleBlocks },
   { name: 'finish-payment-steps', everyMs: 5 * SECOND_MS, run: finishOverdueSteps },
   { name: 'expire-holds', everyMs: 5 * SECOND_MS, run: expireHolds },
   { name: 'expire-requests', everyMs: 5 * SECOND_MS, run: expireRequests },

@@ -5,8 +5,16 @@ import { notYourself, tooManyBlocks } from '@carpool/domain/refusals/chat-refusa
 import { notFound } from '@carpool/domain/refusals/common-refusals';
 import type { AppContext } from '../config/context';
 import type { Reader } from '../dao/message-dao';
-import { countOtherBlocks, deleteBlock, findBlockedPeople, insertBlock, insertReport } from '../dao/moderation-dao';
+import {
+  countOtherBlocks,
+  deleteBlock,
+  findBlockedPeople,
+  findUnsettledBlocks,
+  insertBlock,
+  insertReport,
+} from '../dao/moderation-dao';
 import { findUser } from '../dao/user-dao';
+import { runEachDue } from '../utils/due-work';
 import { cancelBookingsBetween } from './cancellation-service';
 import { listMessages } from './thread-service';
 import { toPerson } from './user-views';
@@ -23,6 +31,12 @@ export async function blockUser(app: AppContext, blockerId: string, blockedId: s
   await insertBlock(app.db, { blockerId, blockedId }, app.clock.now());
   await cancelBookingsBetween(app, blockerId, blockedId);
   app.realtime.toUsers([blockerId, blockedId], 'threads:changed', {});
+}
+
+/** Finishes the cancellations of a block that a crash cut short. */
+export async function settleBlocks(app: AppContext): Promise<number> {
+  const blocks = await findUnsettledBlocks(app.db);
+  return runEachDue(app, blocks, ({ blockerId, blockedId }) => cancelBookingsBetween(app, blockerId, blockedId));
 }
 
 export async function unblockUser(app: AppContext, blockerId: string, blockedId: string): Promise<void> {
