@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 import { confirmSeat } from '../backend/harness/booking-fixtures';
 import { createPicture } from '../backend/harness/pictures';
 import { publishTrip } from '../backend/harness/trip-fixtures';
+import { button } from './booking-steps';
 import { expect, expectAccessible, test } from './fixtures';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 async function signIn(page: Page, contact: string) {

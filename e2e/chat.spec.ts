@@ -4,9 +4,8 @@ import { acceptBookingContract } from '@carpool/domain/contracts/booking-contrac
 import { bookSeat } from '../backend/harness/booking-fixtures';
 import { createPair } from '../backend/harness/chat-fixtures';
 import { connectAs } from '../backend/harness/socket-client';
+import { button } from './booking-steps';
 import { expect, expectAccessible, test } from './fixtures';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function write(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

@@ -13,6 +13,7 @@ import { createScene } from '../backend/harness/samples/scene';
 import { connectAs } from '../backend/harness/socket-client';
 import { findRoadPoint, stayAt } from '../backend/harness/tracking-fixtures';
 import { publishTrip } from '../backend/harness/trip-fixtures';
+import { button } from './booking-steps';
 import { test as base, expect, expectAccessible } from './fixtures';
 
 const DESK = { viewport: { width: 1366, height: 800 } };
@@ -24,7 +25,6 @@ const test = base.extend<{ openDesk: (path: string, options?: BrowserContextOpti
     use(async (path, options) => openAs(await signInAgent(sandbox), `/console/${path}`, { ...DESK, ...options })),
 });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name });
 const field = (page: Page, name: string | RegExp) => page.getByRole('textbox', { name });
 

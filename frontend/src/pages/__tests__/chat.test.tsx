@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import { peer } from '@/jest/memory-link';
-import { openPage, renderApp, sandbox } from '@/jest/render-app';
+import { openPage, press, renderApp, sandbox } from '@/jest/render-app';
 import { endSession } from '@/src/store/session-store';
 import { createPair, type Pair } from '../../../../backend/harness/chat-fixtures';
 
@@ -18,7 +18,6 @@ beforeEach(async () => {
   await renderApp(pair.passenger);
 });
 
-const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 const requestsOf = (name: string) => peer.requests.filter(({ event }) => event === name).map(({ input }) => input);
 const driverSays = (body: string) =>
@@ -33,9 +32,9 @@ test('offline, sends and the draft outlast a restart, then go out in order and s
   await openThread();
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(pair.threadId));
   act(() => onlineManager.setOnline(false));
-  press('I’m here');
+  await press('I’m here');
   type('By the blue door');
-  press('Send');
+  await press('Send');
   type('Half a thou');
   expect(screen.getAllByText('Pending')).toHaveLength(2);
 
@@ -57,15 +56,15 @@ test('offline, sends and the draft outlast a restart, then go out in order and s
 test('a refusal shows its reason, and the message can be sent again or deleted', async () => {
   await openThread();
   peer.refusal = 'Not now.';
-  press('Thanks!');
+  await press('Thanks!');
   await screen.findByText('Not now.');
-  press('Delete');
+  await press('Delete');
   expect(screen.queryByLabelText(/You: Thanks!/)).toBeNull();
 
-  press('On my way');
+  await press('On my way');
   await screen.findByText('Not now.');
   peer.refusal = undefined;
-  press('Try again');
+  await press('Try again');
   await screen.findByLabelText(/On my way.*Sent/);
 });
 
@@ -97,7 +96,7 @@ test('a message for an app in the background goes to the tray, and a tap opens a
 test('signing out erases the outbox and the chats', async () => {
   await openThread();
   act(() => onlineManager.setOnline(false));
-  press('I’m here');
+  await press('I’m here');
   const findKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('chat/'));
   await waitFor(async () => expect((await findKeys()).join()).toMatch(/outbox/));
   act(endSession);

@@ -2,11 +2,11 @@
 import { cancelTripContract } from '@carpool/domain/contracts/booking-contract';
 import { getLiveTripContract, getSharedTripContract } from '@carpool/domain/contracts/tracking-contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
-import { openPage, renderApp, sandbox } from '@/jest/render-app';
+import { openPage, press, renderApp, sandbox } from '@/jest/render-app';
 import { startRide } from '../../../../backend/harness/ride-fixtures';
 import * as client from '../../api/client';
 import { endSession } from '../../store/session-store';
@@ -16,7 +16,6 @@ import { decodeRoute } from '../../utils/map-drawing';
 const location = jest.mocked(Location);
 const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0];
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const readStored = async () => JSON.parse((await AsyncStorage.getItem('ping-queue')) ?? '{}').outlets?.[0].pings;
 const expectTaskStarted = () => waitFor(() => expect(location.startLocationUpdatesAsync).toHaveBeenCalled());
 

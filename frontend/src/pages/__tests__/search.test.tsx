@@ -9,14 +9,10 @@ import { format } from 'date-fns/format';
 import * as Location from 'expo-location';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
-import { openPage, renderApp, sandbox } from '@/jest/render-app';
+import { openPage, press, renderApp, sandbox, type } from '@/jest/render-app';
 import { publishTrip } from '../../../../backend/harness/trip-fixtures';
 import { haptics } from '../../ports/haptics';
 import { navigationRef } from '../../router/navigation';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function choosePlace(field: RegExp, typed: string, label: string) {
   await press(field);
