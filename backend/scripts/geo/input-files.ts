@@ -20,7 +20,15 @@ interface InputFiles {
     byType: Record<string, Partial<Record<RoadType, number>>> & { default: Record<RoadType, number> };
     byHighway: { highways: string[]; box?: Box; kmh: number }[];
   };
-  'added-roads': { why: string; province: string; highway: string; type: RoadType; path: Pair[] }[];
+  'added-roads': {
+    why: string;
+    province: string;
+    highway: string;
+    type: RoadType;
+    /** The source's own line for this highway is left out inside this box. */
+    replaces?: Box;
+    path: Pair[];
+  }[];
   'place-corrections': {
     remove: string[];
     change: Record<string, TownChange>;

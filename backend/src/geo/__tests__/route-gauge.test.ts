@@ -45,6 +45,16 @@ test.each([
   ['Gasoline Alley on Highway 2', 'calgary-ab', 'edmonton-ab', 52.20833, -113.81639],
   ['DriveBC’s Elkhart camera on Highway 97C', 'vancouver-bc', 'kelowna-bc', 49.88838, -120.32459],
   ['DriveBC’s Pennask Summit camera on Highway 97C', 'vancouver-bc', 'kelowna-bc', 49.9093, -120.02417],
+  ['Québec 511’s Taschereau bridge camera on the A-20', 'toronto-on', 'montreal-qc', 45.38601, -74.00635],
+  ['Québec 511’s camera at km 309 of the A-20', 'montreal-qc', 'quebec-qc', 46.69647, -71.30127],
+  ['OpenStreetMap’s way 246254619 on the A-50', 'gatineau-qc', 'mirabel-qc', 45.64592, -75.07818],
+  ['OpenStreetMap’s way 246254086 on the A-50', 'gatineau-qc', 'mirabel-qc', 45.66787, -74.98969],
+  ['OpenStreetMap’s way 1365004870 on the A-50', 'gatineau-qc', 'mirabel-qc', 45.65286, -74.80329],
 ])('the route passes the published position of %s', (_spot, from, to, lat, lng) => {
   expect(locateOnRoute(planRoute(toPlaces(from, to)), { lat, lng }).offM).toBeLessThan(300);
+});
+
+test('a road that the source misplaces is replaced', () => {
+  const onSourceLine = { lat: 49.9163, lng: -120.56807 };
+  expect(locateOnRoute(planRoute(toPlaces('vancouver-bc', 'kelowna-bc')), onSourceLine).offM).toBeGreaterThan(2000);
 });
