@@ -1,6 +1,7 @@
 import { cancelBookingContract } from '@carpool/domain/contracts/booking-contract';
 import { getQuoteContract, holdSeatsContract } from '@carpool/domain/contracts/checkout-contract';
 import { blockUserContract, unblockUserContract } from '@carpool/domain/contracts/moderation-contract';
+import type { Ferry } from '@carpool/domain/contracts/place-contract';
 import { listRidesContract, searchContract, searchDaysContract } from '@carpool/domain/contracts/search-contract';
 import { updateMeContract } from '@carpool/domain/contracts/user-contract';
 import { toDate, toDay } from '@carpool/domain/utils/calendar-day';
@@ -50,6 +51,16 @@ describe('along the way', () => {
         pickup: { place: { city: 'Toronto' } },
       });
     }
+  });
+
+  test('a ride lists the ferries of its own leg, and no others', async () => {
+    const trip = await publish({ originId: 'halifax-ns', destId: 'st-johns-nl' });
+    const [{ name, durationMin, perPersonCents }] = trip.ferries as [Ferry];
+    expect(perPersonCents).toBeGreaterThan(0);
+    expect((await findMatch(server, trip))?.ferries).toEqual([{ name, durationMin, perPersonCents }]);
+    expect((await findMatch(server, trip, { from: 'truro-ns', to: 'antigonish-ns' }))?.ferries).toEqual([]);
+    const island = await server.call(listRidesContract, { id: trip.id, from: 'corner-brook-nl' });
+    expect(island.rides[0]?.ferries).toEqual([]);
   });
 
   test('the wrong way, a town far from the road and one across the river find nothing', async () => {

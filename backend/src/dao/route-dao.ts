@@ -10,6 +10,11 @@ interface NewRoute {
   calls: StoredCall[];
 }
 
+interface RouteCalls extends Pick<Route, 'ferries'> {
+  id: number;
+  calls: StoredCall[];
+}
+
 export const readPlan = (json: Prisma.JsonValue): Route => json as unknown as Route;
 export const writePlan = (plan: Route): Prisma.InputJsonValue => plan as unknown as Prisma.InputJsonValue;
 export const readCalls = (row: Pick<RouteRow, 'calls'>): StoredCall[] => row.calls as StoredCall[];
@@ -28,9 +33,10 @@ export async function insertRoute(db: Db, { fingerprint, plan, calls }: NewRoute
   return row!.id;
 }
 
-export async function findRouteCalls(db: Db, ids: number[]): Promise<{ id: number; calls: StoredCall[] }[]> {
+export async function findRouteCalls(db: Db, ids: number[]): Promise<RouteCalls[]> {
   // As text, since the client would walk every number of a parsed value.
-  const rows = await db.$queryRaw<{ id: number; calls: string }[]>`
-    SELECT id, calls::text FROM routes WHERE id = ANY (${ids}::integer[])`;
-  return rows.map(({ id, calls }) => ({ id, calls: JSON.parse(calls) as StoredCall[] }));
+  const rows = await db.$queryRaw<{ json: string }[]>`
+    SELECT json_build_object('id', id, 'calls', calls, 'ferries', plan -> 'ferries')::text AS json
+    FROM routes WHERE id = ANY (${ids}::integer[])`;
+  return rows.map(({ json }) => JSON.parse(json) as RouteCalls);
 }

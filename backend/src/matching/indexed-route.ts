@@ -1,5 +1,5 @@
 // What is worked out once for each distinct route: its calls, the places where a car that drives it can stop.
-import type { GeoPlace, Route } from '../geo/geo-types';
+import type { Crossing, GeoPlace, Route } from '../geo/geo-types';
 import { findPointsAlong } from '../geo/meeting-points';
 import { measureToTurnOffKm } from '../geo/nearby-places';
 import { PLACES, requirePlace } from '../geo/place-catalogue';
@@ -20,6 +20,7 @@ export interface IndexedRoute {
   /** Triples of a map cell and the first and last call in it. */
   cells: Int32Array;
   timeZones: string[];
+  ferries: readonly Crossing[];
 }
 
 const OFF_ROUTE_UNIT_M = 100;
@@ -65,7 +66,7 @@ function listCells(places: GeoPlace[]): Int32Array {
   return new Int32Array(triples);
 }
 
-export function toIndexedRoute(id: number, stored: StoredCall[]): IndexedRoute {
+export function toIndexedRoute(id: number, stored: StoredCall[], ferries: readonly Crossing[] = []): IndexedRoute {
   const places = stored.map(([placeId]) => requirePlace(placeId));
   const [calls, marks] = [new Int32Array(stored.length), new Int32Array(2 * stored.length)];
   stored.forEach(([, atM, atMin, detourMin, offRouteM], call) => {
@@ -82,6 +83,7 @@ export function toIndexedRoute(id: number, stored: StoredCall[]): IndexedRoute {
     marks,
     cells: listCells(places),
     timeZones: [...new Set(places.map((place) => place.timeZone))],
+    ferries,
   };
 }
 

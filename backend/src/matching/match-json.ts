@@ -6,7 +6,7 @@ import type { Language } from '@carpool/domain/utils/text';
 import type { GeoPlace } from '../geo/geo-types';
 import { PLACES, toPlace } from '../geo/place-catalogue';
 import { toZonedIso } from '../utils/zoned-time';
-import { getPlaceAt } from './indexed-route';
+import { getMetresAt, getPlaceAt } from './indexed-route';
 import type { IndexedTrip } from './indexed-trip';
 import { maskFreeSeats, timeDropoff } from './leg-measures';
 import type { MeasuredRide } from './limit-stage';
@@ -39,13 +39,24 @@ function writeEnd(place: GeoPlace, atMs: number, distanceHm: number, language: L
   return `{"place":${placeJson},"at":"${toZonedIso(atMs, place.timeZone)}","distanceKm":${distanceHm / 10}}`;
 }
 
+/** A call at a terminal can be a few metres into the crossing, so a crossing's middle decides. */
+function writeFerries({ trip: { route }, pickup, dropoff }: MeasuredRide, language: Language): string {
+  if (route.ferries.length === 0) return '[]';
+  const isRidden = (atM: number): boolean => getMetresAt(route, pickup) < atM && atM < getMetresAt(route, dropoff);
+  return toAsciiJson(
+    route.ferries
+      .filter(({ fromM, toM }) => isRidden((fromM + toM) / 2))
+      .map(({ name, durationMin, perPersonCents }) => ({ name: name[language], durationMin, perPersonCents })),
+  );
+}
+
 function writeRideFields(ride: MeasuredRide, query: RideQuery, language: Language): string {
   const { trip, pickup, dropoff } = ride;
   const pickupJson = writeEnd(getPlaceAt(trip.route, pickup), ride.pickupMs, ride.pickupHm, language);
   const dropoffMs = timeDropoff(trip, pickup, dropoff);
   const dropoffJson = writeEnd(getPlaceAt(trip.route, dropoff), dropoffMs, ride.dropoffHm, language);
   const freeSeats = SEAT_LISTS[maskFreeSeats(trip, pickup, dropoff, query)];
-  return `"pickup":${pickupJson},"dropoff":${dropoffJson},"seatPriceCents":${ride.seatPriceCents},"totalCents":${ride.totalCents},"freeSeats":${freeSeats},"detourMin":${ride.detourMin}`;
+  return `"pickup":${pickupJson},"dropoff":${dropoffJson},"seatPriceCents":${ride.seatPriceCents},"totalCents":${ride.totalCents},"freeSeats":${freeSeats},"detourMin":${ride.detourMin},"ferries":${writeFerries(ride, language)}`;
 }
 
 function writeTrip({ id, route: { origin, dest }, departMs, prefsMask, driver }: IndexedTrip): string {

@@ -39,7 +39,8 @@ export async function loadTrips({ db, pool }: Database, index: TripIndex, tripId
     const routes = await gather(
       trips.map((trip) => trip.routeId),
       index.routes,
-      async (missing) => (await findRouteCalls(db, missing)).map(({ id, calls }) => toIndexedRoute(id, calls)),
+      async (missing) =>
+        (await findRouteCalls(db, missing)).map(({ id, calls, ferries }) => toIndexedRoute(id, calls, ferries)),
     );
     const drivers = await gather(
       trips.map((trip) => trip.driverId),

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { byId, defineContract } from './contract';
 import { centsField, dateField, pageSizeField, prefsField, queryList, queryNumber, timeField } from './fields';
-import { placeIdField, placeSchema } from './place-contract';
+import { ferrySchema, placeIdField, placeSchema } from './place-contract';
 import { tripSchema } from './trip-contract';
 import { personSchema } from './user-contract';
 import { MAX_SEATS } from './vehicle-contract';
@@ -30,6 +30,8 @@ const rideSchema = z.object({
   freeSeats: z.array(z.int()),
   /** Driving minutes that this ride adds for the driver. */
   detourMin: z.int(),
+  /** The crossings between the pickup and the drop-off. */
+  ferries: z.array(ferrySchema.pick({ name: true, durationMin: true, perPersonCents: true })),
 });
 export type Ride = z.infer<typeof rideSchema>;
 
