@@ -1,5 +1,5 @@
 // The checks that a single trip and a series share: vehicle, places, route and price.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Offer } from '@carpool/domain/contracts/trip-contract';
 import * as refusals from '@carpool/domain/refusals/trip-refusals';
 import { suggestSeatPrice } from '@carpool/domain/rules/price-rules';
@@ -9,10 +9,13 @@ import { findRouteId, insertRoute } from '../dao/route-dao';
 import type { Terms } from '../dao/trip-dao';
 import { findVehicles } from '../dao/vehicle-dao';
 import type { GeoPlace, Route } from '../geo/geo-types';
-import { requirePlace } from '../geo/place-catalogue';
+import { PLACE_RECORDS, requirePlace } from '../geo/place-catalogue';
 import { planRoute } from '../geo/route-planner';
 import { toDistanceKm } from '../geo/route-view';
 import { listCalls } from '../matching/indexed-route';
+
+const digest = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url');
+const PLACES_DIGEST = digest(PLACE_RECORDS);
 
 function readPlaces({ originId, stopIds, destId }: Offer): GeoPlace[] {
   const named = [['originId', originId], ...stopIds.map((id) => ['stopIds', id] as const), ['destId', destId]] as const;
@@ -26,11 +29,9 @@ function readPlaces({ originId, stopIds, destId }: Offer): GeoPlace[] {
   return places;
 }
 
-/** A route's calls depend on the detour budget too, so each budget makes a route of its own. */
+/** A route's calls also depend on the detour budget and the known places, so each of those makes a route of its own. */
 export async function storeRoute(db: Db, plan: Route, maxDetourMin: number): Promise<number> {
-  const fingerprint = createHash('sha256')
-    .update(JSON.stringify([plan, maxDetourMin]))
-    .digest('base64url');
+  const fingerprint = digest([plan, maxDetourMin, PLACES_DIGEST]);
   return (
     (await findRouteId(db, fingerprint)) ?? insertRoute(db, { fingerprint, plan, calls: listCalls(plan, maxDetourMin) })
   );
