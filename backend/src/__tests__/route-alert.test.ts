@@ -25,11 +25,20 @@ test('an alert fires once, for a trip that passes both places on its date', asyn
   await publishTrip(await server.createUser(), { originId: 'montreal-qc', destId: 'toronto-on', date });
   await publishTrip(user, { ...eastward, date });
   expect(await readLetters(user)).toEqual([]);
+  const day = new Date(date).toLocaleDateString('en-US', { dateStyle: 'long', timeZone: 'UTC' });
   for (const time of ['08:00', '09:00']) {
     await publishTrip(await server.createUser(), { ...eastward, date, time });
-    expect(await readLetters(user)).toEqual([expect.stringContaining(`Belleville to Cornwall on ${date}`)]);
+    expect(await readLetters(user)).toEqual([expect.stringContaining(`Belleville to Cornwall on ${day}`)]);
   }
+  expect((await readLetters(user))[0]).toContain(`/app/results?from=belleville-on&to=cornwall-on&date=${date}&seats=1`);
   expect((await user.call(alerts.listRouteAlertsContract, {})).alerts[0]!.firedAt).not.toBeNull();
+});
+
+test('an alert between places that no road joins is refused', async () => {
+  const draft = { from: 'regina-sk', to: 'iqaluit-nu', date: await findDateAhead(server, 5) };
+  expect((await (await server.createUser()).attempt(alerts.saveRouteAlertContract, draft)).error?.code).toBe(
+    'no_route',
+  );
 });
 
 test('an alert fires when a request is withdrawn or a hold lapses', async () => {

@@ -6,13 +6,14 @@ import {
 } from '@carpool/domain/contracts/route-alert-contract';
 import { notFound } from '@carpool/domain/refusals/common-refusals';
 import { repeatedPlace, ridesAvailable, tooManyRouteAlerts } from '@carpool/domain/refusals/trip-refusals';
-import { toDate, toDay } from '@carpool/domain/utils/calendar-day';
+import { spellDate, toDate, toDay } from '@carpool/domain/utils/calendar-day';
 import { DAY_MS } from '@carpool/domain/utils/duration';
 import { formatCents } from '@carpool/domain/utils/money';
 import type { AppContext } from '../config/context';
 import { inTransaction, lockKey } from '../dao/database';
 import * as dao from '../dao/route-alert-dao';
 import { requirePlace } from '../geo/place-catalogue';
+import { planRoute } from '../geo/route-planner';
 import type { MeasuredRide } from '../matching/limit-stage';
 import { findRides } from '../matching/trip-matcher';
 import { toLocalDate } from '../utils/zoned-time';
@@ -39,6 +40,8 @@ export async function saveRouteAlert(app: AppContext, userId: string, draft: Rou
   const { date, seats } = draft;
   const [from, to] = [requirePlace(draft.from, 'from'), requirePlace(draft.to, 'to')];
   if (from.placeId === to.placeId) throw repeatedPlace('to');
+  // Refuses places that no road joins.
+  planRoute([from, to]);
   checkDate(date, from.timeZone, app.clock.now(), 'date');
   if ((await findBookableRides(app, userId, draft)).length > 0) throw ridesAvailable();
   const row = await inTransaction(app, async ({ db }) => {
@@ -61,12 +64,17 @@ export async function removeRouteAlert(app: AppContext, userId: string, id: stri
   if (!(await dao.deleteRouteAlert(app.db, userId, id))) throw notFound();
 }
 
-function writeLetter({ fromCity, toCity, date }: RouteAlert, lowestCents: number, url: string): Letter {
+function writeLetter(
+  { from, to, fromCity, toCity, date, seats }: RouteAlert,
+  lowestCents: number,
+  publicUrl: string,
+): Letter {
+  const url = `${publicUrl}/app/results?${new URLSearchParams({ from, to, date, seats: String(seats) })}`;
   return {
     subject: { en: `A ride from ${fromCity} to ${toCity}`, fr: `Un trajet ${fromCity} → ${toCity}` },
     body: {
-      en: `There is now a ride from ${fromCity} to ${toCity} on ${date}, for ${formatCents(lowestCents, 'en')} with the fee. Book it in the app: ${url}`,
-      fr: `Un trajet ${fromCity} → ${toCity} est maintenant offert le ${date}, pour ${formatCents(lowestCents, 'fr')}, frais compris. Réservez dans l’appli : ${url}`,
+      en: `There is now a ride from ${fromCity} to ${toCity} on ${spellDate(date, 'en')}, for ${formatCents(lowestCents, 'en')} with the fee. Book it in the app: ${url}`,
+      fr: `Un trajet ${fromCity} → ${toCity} est maintenant offert le ${spellDate(date, 'fr')}, pour ${formatCents(lowestCents, 'fr')}, frais compris. Réservez dans l’appli : ${url}`,
     },
   };
 }
@@ -76,7 +84,7 @@ async function fireIfMatched(app: AppContext, alert: RouteAlert): Promise<boolea
   if (rides.length === 0) return false;
   return inTransaction(app, async ({ db }) => {
     if (!(await dao.markAlertFired(db, alert.id, app.clock.now()))) return false;
-    await queueLetterToUser(db, alert.userId, writeLetter(alert, findLowestCents(rides), `${app.publicUrl()}/app`));
+    await queueLetterToUser(db, alert.userId, writeLetter(alert, findLowestCents(rides), app.publicUrl()));
     return true;
   });
 }
