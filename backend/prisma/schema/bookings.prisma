@@ -44,6 +44,7 @@ model Booking {
   dropoffAt        DateTime  @map("dropoff_at") @db.Timestamptz
   promisedPickupAt DateTime  @map("promised_pickup_at") @db.Timestamptz
   toldPickupAt     DateTime? @map("told_pickup_at") @db.Timestamptz
+  toldDropoffAt    DateTime? @map("told_dropoff_at") @db.Timestamptz
   subtotalCents    Int       @map("subtotal_cents")
   feeCents         Int       @map("fee_cents")
   discountCents    Int       @map("discount_cents")

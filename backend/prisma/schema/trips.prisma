@@ -48,6 +48,7 @@ model Trip {
   arriveAt       DateTime  @map("arrive_at") @db.Timestamptz
   addedPlaceIds  String[]  @default([]) @map("added_place_ids")
   drivenPlan     Json?     @map("driven_plan") @db.Json
+  stopDelays     Json      @default("[]") @map("stop_delays") @db.Json
   seatsTotal     Int       @map("seats_total")
   seatPriceCents Int       @map("seat_price_cents")
   tollCents      Int       @map("toll_cents")

@@ -5,7 +5,8 @@ import {
 } from '@carpool/domain/contracts/booking-contract';
 import { listMessagesContract } from '@carpool/domain/contracts/chat-contract';
 import { createBookingContract, holdSeatsContract } from '@carpool/domain/contracts/checkout-contract';
-import { getTripContract, type Trip } from '@carpool/domain/contracts/trip-contract';
+import { getDirectionsContract } from '@carpool/domain/contracts/place-contract';
+import { getTripContract, type Stop, type Trip } from '@carpool/domain/contracts/trip-contract';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
 import { bookSeat, chooseSeats, confirmSeat, prepareOrder, readIntents } from '../../harness/booking-fixtures';
 import { connectAs } from '../../harness/socket-client';
@@ -111,4 +112,40 @@ test('a passenger is told once other pickups have moved their time by more than 
   expect([body, senderId]).toEqual([`Pickup time changed to ${line!.pickupAt!.slice(11, 16)}`, driver.id]);
   expect(await chat.heard('message:new')).toEqual([messages.at(-1)]);
   chat.socket.close();
+});
+
+test('a passenger who boards at the origin is told when later stops move their arrival', async () => {
+  const [driver, passenger] = [await server.createUser(), await server.createUser()];
+  const trip = await publishTrip(driver, TORONTO_MONTREAL);
+  const booking = await confirmSeat(passenger, driver, trip);
+  const readNotices = async () =>
+    (await server.readOutbox(passenger.user.contact)).filter((body) => body.includes('time changed'));
+
+  const counts = [];
+  for (const [seat, town] of ['belleville-on', 'kingston-on', 'brockville-on'].entries()) {
+    await confirmSeat(await server.createUser(), driver, trip, { pickupId: `${town}.on-401`, seatNumbers: [seat + 2] });
+    counts.push((await readNotices()).length);
+  }
+
+  const { pickupAt, dropoffAt } = await passenger.call(getBookingContract, booking);
+  expect([pickupAt, minutesBetween(booking.dropoffAt, dropoffAt), counts]).toEqual([booking.pickupAt, 6, [0, 0, 1]]);
+  expect(await readNotices()).toEqual([expect.stringContaining(`Arrival time changed to ${dropoffAt.slice(11, 16)}`)]);
+});
+
+test('two stops on opposite sides of the route are timed by the road between them', async () => {
+  const [driver, north, south] = [await server.createUser(), await server.createUser(), await server.createUser()];
+  const trip = await publishTrip(driver, { maxDetourMin: 20 });
+  const laval = await findLeg(trip, 'laval-qc', 1);
+  const northBooking = await confirmSeat(north, driver, trip, laval);
+  const southBooking = await confirmSeat(south, driver, trip, await findLeg(trip, 'brossard-qc', 2));
+
+  const [first, second] = (await driver.call(getTripContract, trip)).stops as [Stop, Stop];
+  const { durationMin } = await server.call(getDirectionsContract, { places: [first.id, second.id] });
+  expect(minutesBetween(first.etaAt, second.etaAt)).toBe(durationMin);
+  expect(second.id).toBe(laval.pickupId);
+  expect((await north.call(getBookingContract, northBooking)).pickupAt).toBe(second.etaAt);
+  expect((await findLeg(trip, laval.pickupId, 3)).at).toBe(second.etaAt);
+
+  await south.call(cancelBookingContract, southBooking);
+  expect((await north.call(getBookingContract, northBooking)).pickupAt).toBe(laval.at);
 });

@@ -53,6 +53,13 @@ describe('along the way', () => {
     }
   });
 
+  test('no ride leaves a passenger with farther to go by themselves than they had without it', async () => {
+    const trip = await publish({ originId: 'ottawa-on', destId: 'quebec-qc' });
+    expect(await findMatch(server, trip, { from: 'montreal-qc', to: 'longueuil-qc' })).toBeUndefined();
+    expect(await findMatch(server, trip, { from: 'laval-qc', to: 'montreal-qc' })).toBeUndefined();
+    expect(await findMatch(server, trip, { from: 'laval-qc' })).toBeDefined();
+  });
+
   test('a ride lists the ferries of its own leg, and no others', async () => {
     const trip = await publish({ originId: 'halifax-ns', destId: 'st-johns-nl' });
     const [{ name, durationMin, perPersonCents }] = trip.ferries as [Ferry];

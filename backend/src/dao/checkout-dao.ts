@@ -104,7 +104,8 @@ function toColumn(field: string): string {
 }
 
 /** What a request doesn't have yet. */
-type Unset = 'threadId' | 'toldPickupAt' | 'earningState' | 'earningDueAt' | 'acceptedAt' | 'completedAt';
+type Unset =
+  'threadId' | 'toldPickupAt' | 'toldDropoffAt' | 'earningState' | 'earningDueAt' | 'acceptedAt' | 'completedAt';
 export type NewBooking = Omit<
   BookingRow,
   Unset | 'endedAt' | 'ending' | 'endingReason' | 'driverNoShow' | 'passengerNoShow'

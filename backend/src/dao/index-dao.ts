@@ -38,7 +38,7 @@ const OFFERED_TRIPS = `
   SELECT id, version, driver_id AS "driverId", route_id AS "routeId",
     (extract(epoch FROM depart_at) * 1000)::float8 AS "departMs", seats_total AS "seatsTotal",
     seat_price_cents AS "seatPriceCents", toll_cents AS "tollCents", to_json(prefs) AS prefs,
-    max_detour_min AS "maxDetourMin", to_json(added_place_ids) AS "addedPlaceIds",
+    max_detour_min AS "maxDetourMin", to_json(added_place_ids) AS "addedPlaceIds", stop_delays AS "stopDelays",
     to_json(ARRAY(
       SELECT json_build_object(
         'seat', seat, 'fromM', lower(leg), 'toM', upper(leg), 'passengerId', passenger_id,

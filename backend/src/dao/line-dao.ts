@@ -13,7 +13,7 @@ export interface BookingEvent {
   passengerId: string;
   /** Who caused it, if anyone. */
   actorId: string | null;
-  details?: Pick<Line, 'pickupAt' | 'amountCents'>;
+  details?: Pick<Line, 'pickupAt' | 'dropoffAt' | 'amountCents'>;
 }
 
 export async function recordBookingEvents(db: Db, events: BookingEvent[], at: Date): Promise<Posted[]> {

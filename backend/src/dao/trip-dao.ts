@@ -3,6 +3,7 @@ import { LIVE_STATUSES } from '@carpool/domain/rules/booking-rules';
 import { UNFINISHED_STATUSES } from '@carpool/domain/rules/driving-rules';
 import { Prisma, type Booking as TripBooking, type Trip as TripColumns } from '../generated/client';
 import type { Route } from '../geo/geo-types';
+import type { StopDelay } from '../matching/indexed-trip';
 import { lockKey, type Db } from './database';
 import { writePlan } from './route-dao';
 import { PERSON_COLUMNS } from './user-dao';
@@ -106,9 +107,12 @@ export async function withdrawTrips(db: Db, ids: string[], cancelledAt: Date): P
 
 interface Driven {
   addedPlaceIds: string[];
+  stopDelays: StopDelay[];
   arriveAt: Date;
   plan: Route | null;
 }
+
+export const readStopDelays = (trip: Pick<RoutedTrip, 'stopDelays'>): StopDelay[] => trip.stopDelays as StopDelay[];
 
 export async function updateDriven(db: Db, id: string, { plan, ...columns }: Driven): Promise<void> {
   await db.trip.updateMany({ where: { id }, data: { ...columns, drivenPlan: plan ? writePlan(plan) : Prisma.DbNull } });
@@ -117,7 +121,7 @@ export async function updateDriven(db: Db, id: string, { plan, ...columns }: Dri
 export async function updateBookingTimes(
   db: Db,
   id: string,
-  data: { pickupAt: Date; dropoffAt: Date; toldPickupAt?: Date },
+  data: { pickupAt: Date; dropoffAt: Date; toldPickupAt: Date; toldDropoffAt: Date },
 ): Promise<void> {
   await db.booking.updateMany({ where: { id }, data });
 }

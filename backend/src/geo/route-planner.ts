@@ -64,6 +64,11 @@ export function planRoute(places: readonly GeoPlace[], via?: string): Route {
   return route;
 }
 
+/** Whole minutes by the best road. */
+export function measureDriveMin(from: GeoPlace, to: GeoPlace): number {
+  return Math.round(requirePath([from, to]).reduce((minutes, arc) => minutes + getEdge(arc).minutes, 0));
+}
+
 /** The route through more places than were published, keeping to the published roads where it can. */
 export function replanRoute(published: Route, places: readonly GeoPlace[]): Route {
   const passed = new Set(listPassedNodes(published).map(({ node }) => node));

@@ -1,6 +1,7 @@
 // A trip as the index holds it: only what matching and a search result need.
 import { PREFERENCES } from '@carpool/domain/contracts/fields';
-import { getDetourMinAt, listAddedCalls, type IndexedRoute } from './indexed-route';
+import { requirePlace } from '../geo/place-catalogue';
+import { findCall, getDetourMinAt, listAddedCalls, type IndexedRoute } from './indexed-route';
 
 export interface IndexedDriver {
   id: string;
@@ -18,6 +19,9 @@ export interface Claim {
   passengerId: string;
 }
 
+/** An added stop that the car reaches later than the sum of the detours before it says. */
+export type StopDelay = { placeId: string; delayMin: number };
+
 /** A trip that is open or full, as the database gives it. */
 export interface OfferedTrip {
   id: string;
@@ -34,6 +38,7 @@ export interface OfferedTrip {
   /** Stops added by requested and confirmed bookings, and by confirmed ones alone. */
   livePlaceIds: string[];
   addedPlaceIds: string[];
+  stopDelays: StopDelay[];
 }
 
 /** What fixes the time of every call. */
@@ -41,6 +46,7 @@ export interface Schedule {
   route: IndexedRoute;
   departMs: number;
   confirmedCalls: readonly number[];
+  delays: readonly { call: number; delayMin: number }[];
 }
 
 export interface IndexedTrip
@@ -62,6 +68,10 @@ export function toPrefsMask(prefs: readonly string[]): number {
   return PREFERENCES.reduce((mask, pref, bit) => (prefs.includes(pref) ? mask | (1 << bit) : mask), 0);
 }
 
+export function toDelays(route: IndexedRoute, stopDelays: StopDelay[]): Schedule['delays'] {
+  return share(stopDelays.map(({ placeId, delayMin }) => ({ call: findCall(route, requirePlace(placeId)), delayMin })));
+}
+
 export function toIndexedTrip(offered: OfferedTrip, route: IndexedRoute, driver: IndexedDriver): IndexedTrip {
   const liveCalls = listAddedCalls(route, offered.livePlaceIds);
   return {
@@ -78,6 +88,7 @@ export function toIndexedTrip(offered: OfferedTrip, route: IndexedRoute, driver:
     detourLeftMin: liveCalls.reduce((leftMin, call) => leftMin - getDetourMinAt(route, call), offered.maxDetourMin),
     liveCalls: share(liveCalls),
     confirmedCalls: share(listAddedCalls(route, offered.addedPlaceIds)),
+    delays: toDelays(route, offered.stopDelays),
     claims: share(offered.claims),
   };
 }

@@ -37,10 +37,11 @@ export function countBits(mask: number): number {
   return count;
 }
 
-/** When the car reaches a call, after the detours of the confirmed stops before it. */
-export function timeCall({ route, departMs, confirmedCalls }: Schedule, call: number): number {
+/** When the car reaches a call, after the detours of the confirmed stops before it and any delay between them. */
+export function timeCall({ route, departMs, confirmedCalls, delays }: Schedule, call: number): number {
   let atMin = getMinutesAt(route, call);
   for (const added of confirmedCalls) if (added < call) atMin += getDetourMinAt(route, added);
+  for (const delay of delays) if (delay.call <= call) atMin += delay.delayMin;
   return departMs + atMin * MINUTE_MS;
 }
 

@@ -46,6 +46,11 @@ export function measureRide(trip: IndexedTrip, { pickup, dropoff }: Meeting, que
   };
 }
 
+/** The pickup is still ahead, and getting to and from the car is shorter than going all the way without it. */
+export function isWorthOffering({ pickupMs, pickupHm, dropoffHm }: MeasuredRide, query: RideQuery): boolean {
+  return isAhead(pickupMs, query.nowMs) && pickupHm + dropoffHm < query.directHm;
+}
+
 function isInWindow(minutes: number, { earliestMin, latestMin }: MatchQuery): boolean {
   return earliestMin <= latestMin
     ? minutes >= earliestMin && minutes <= latestMin
@@ -57,7 +62,7 @@ export function passesFilters(ride: MeasuredRide, query: MatchQuery): boolean {
   return (
     Math.floor(ride.pickupLocalMin / DAY_MIN) === query.day &&
     isInWindow(ride.pickupLocalMin % DAY_MIN, query) &&
-    isAhead(ride.pickupMs, query.nowMs) &&
+    isWorthOffering(ride, query) &&
     ride.totalCents <= query.maxPriceCents
   );
 }

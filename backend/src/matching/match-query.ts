@@ -1,7 +1,9 @@
 // A search, turned into the numbers and tables that the stages compare.
 import type { Criteria } from '@carpool/domain/contracts/search-contract';
 import { toDay } from '@carpool/domain/utils/calendar-day';
+import { measureM } from '../geo/geometry';
 import { requirePlace } from '../geo/place-catalogue';
+import { STREET_WINDING } from '../geo/road-graph';
 import { DAY_MIN, toWallMinutes } from '../utils/zoned-time';
 import { toPrefsMask } from './indexed-trip';
 import type { Asker } from './leg-measures';
@@ -24,6 +26,8 @@ export interface RideQuery extends Asker {
   to: Reach;
   pickupSpots: SpotTable;
   dropoffSpots: SpotTable;
+  /** Roughly, by road, from one place asked for to the other. */
+  directHm: number;
   seats: number;
   blockedIds: ReadonlySet<string>;
 }
@@ -54,6 +58,7 @@ export function toRideQuery(criteria: RideCriteria, searcher: Searcher, nowMs: n
     to,
     pickupSpots: tabulateSpots(from, to, (criteria.maxPickupKm ?? Infinity) * 10 + 1e-6),
     dropoffSpots: tabulateSpots(to, from),
+    directHm: (measureM(from.place, to.place) * STREET_WINDING) / 100,
     seats: criteria.seats,
   };
 }

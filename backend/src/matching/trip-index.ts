@@ -21,10 +21,11 @@ class Shared<Key, Item extends { id: Key }> {
 }
 
 /** The days since 1970 on which a pickup can fall, each with the first call that can, on any of the route's clocks. */
-function listDays({ route, departMs, maxDetourMin }: IndexedTrip): [day: number, firstCall: number][] {
+function listDays({ route, departMs, maxDetourMin, delays }: IndexedTrip): [day: number, firstCall: number][] {
+  const maxLateMin = delays.reduce((total, { delayMin }) => total + delayMin, maxDetourMin);
   const toDays = (atMin: number): number[] =>
     route.timeZones.map((zone) => Math.floor(toLocalMinutes(departMs + atMin * MINUTE_MS, zone) / DAY_MIN));
-  const findLatestDay = (call: number): number => Math.max(...toDays(getMinutesAt(route, call) + maxDetourMin));
+  const findLatestDay = (call: number): number => Math.max(...toDays(getMinutesAt(route, call) + maxLateMin));
   const days: [number, number][] = [[Math.min(...toDays(0)), 0]];
   const lastDay = findLatestDay(route.calls.length - 1);
   for (let day = days[0]![0] + 1, call = 0; day <= lastDay; day += 1) {

@@ -1,7 +1,13 @@
 // The matcher: runs the stages over the index for a search, or over one trip for its detail screen.
 import type { IndexedTrip } from './indexed-trip';
-import { isAhead } from './leg-measures';
-import { hasRequiredPrefs, isOfferedTo, measureRide, passesFilters, type MeasuredRide } from './limit-stage';
+import {
+  hasRequiredPrefs,
+  isOfferedTo,
+  isWorthOffering,
+  measureRide,
+  passesFilters,
+  type MeasuredRide,
+} from './limit-stage';
 import type { MatchQuery, RideQuery } from './match-query';
 import { chooseMeeting, findEnds, listMeetings } from './meeting-stage';
 import type { Page } from './page-stage';
@@ -28,10 +34,10 @@ export function fillPage(index: TripIndex, query: MatchQuery, page: Page): Page 
   return page;
 }
 
-/** The ways to ride one trip, one for each pickup that is still ahead, best first. */
+/** The ways to ride one trip, one for each pickup that is worth offering, best first. */
 export function listTripRides(trip: IndexedTrip, query: RideQuery): MeasuredRide[] {
   if (!isOfferedTo(trip, query)) return [];
   return listMeetings(trip, query)
     .map((meeting) => measureRide(trip, meeting, query))
-    .filter((ride) => isAhead(ride.pickupMs, query.nowMs));
+    .filter((ride) => isWorthOffering(ride, query));
 }

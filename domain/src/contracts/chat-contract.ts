@@ -27,6 +27,7 @@ const BOOKING_LINE_CODES = [
   'cancelled_by_passenger',
   'cancelled_by_driver',
   'pickup_moved',
+  'dropoff_moved',
   'started',
   'completed',
   'passenger_no_show',
@@ -41,6 +42,8 @@ const lineSchema = z.object({
   bookingId: z.uuid().optional(),
   /** With `pickup_moved`: the new time, at the pickup's offset. */
   pickupAt: z.string().optional(),
+  /** With `dropoff_moved`: the new time, at the drop-off's offset. */
+  dropoffAt: z.string().optional(),
   /** With `refunded`. */
   amountCents: z.int().optional(),
 });

@@ -16,6 +16,7 @@ const WORDING: Record<Line['code'], Text> = {
   cancelled_by_passenger: { en: 'Booking cancelled by the passenger', fr: 'Réservation annulée par le passager' },
   cancelled_by_driver: { en: 'Booking cancelled by the driver', fr: 'Réservation annulée par le conducteur' },
   pickup_moved: { en: 'Pickup time changed to {time}', fr: 'Heure d’embarquement déplacée à {time}' },
+  dropoff_moved: { en: 'Arrival time changed to {time}', fr: 'Heure d’arrivée déplacée à {time}' },
   started: { en: 'Trip started', fr: 'Trajet commencé' },
   completed: { en: 'Trip completed', fr: 'Trajet terminé' },
   passenger_no_show: {
@@ -35,11 +36,12 @@ const WORDING: Record<Line['code'], Text> = {
 };
 
 export function describeLine(
-  { code, pickupAt, amountCents = 0 }: Line,
+  { code, pickupAt, dropoffAt, amountCents = 0 }: Line,
   language: Language,
   formatTime = (iso: string): string => iso.slice(11, 16),
 ): string {
+  const at = pickupAt ?? dropoffAt;
   return WORDING[code][language]
-    .replace('{time}', () => (pickupAt ? formatTime(pickupAt) : ''))
+    .replace('{time}', () => (at ? formatTime(at) : ''))
     .replace('{amount}', () => formatCents(amountCents, language));
 }

@@ -91,7 +91,9 @@ function matchTrip(trip: WholeTrip, search: Search, searcher: Searcher, nowMs: n
   const { pickup, dropoff, freeSeats, detourMin } = pair;
   const timeAt = ({ order, atMin, placeId }: typeof pickup, stopIds: string[]) => {
     const delayMin = total(trip.calls.slice(0, order).map(([id, , , minutes]) => (stopIds.includes(id) ? minutes : 0)));
-    return toZonedIso(trip.departMs + (atMin + delayMin) * 60_000, requirePlace(placeId).timeZone);
+    const passedIds = trip.calls.slice(0, order + 1).map(([id]) => id);
+    const lateMin = total(trip.stopDelays.map((stop) => (passedIds.includes(stop.placeId) ? stop.delayMin : 0)));
+    return toZonedIso(trip.departMs + (atMin + delayMin + lateMin) * 60_000, requirePlace(placeId).timeZone);
   };
   const pickupAt = timeAt(pickup, trip.addedPlaceIds);
   const [[originId], [destId, routeM]] = [trip.calls[0]!, trip.calls.at(-1)!];
@@ -107,6 +109,7 @@ function matchTrip(trip: WholeTrip, search: Search, searcher: Searcher, nowMs: n
   const inWindow = earliest <= latest ? clock >= earliest && clock <= latest : clock >= earliest || clock <= latest;
   if (!pickupAt.startsWith(search.date) || !inWindow || Date.parse(pickupAt) <= nowMs || totalCents > maxPriceCents)
     return [];
+  if (pickup.km + dropoff.km >= (1.3 * measureM(requirePlace(search.from), requirePlace(search.to))) / 1000) return [];
 
   const liked = searcher.prefs.filter((pref) => !search.prefs?.includes(pref as never));
   const gapMin = search.time ? Math.abs(toMinutes(clock) - toMinutes(search.time)) : 0;

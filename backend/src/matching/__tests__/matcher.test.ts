@@ -47,6 +47,7 @@ const bookingArbitrary = fc.record({
   ends: fc.tuple(fc.nat(), fc.nat()),
   seat: fc.integer({ min: 1, max: 3 }),
   passengerId: fc.constantFrom(...PEOPLE),
+  delayMin: fc.constantFrom(0, 0, 10, 45),
   state: fc.constantFrom('held', 'lapsed', 'requested', 'confirmed'),
 });
 
@@ -74,8 +75,9 @@ function drawTrip(towns: string[], nowMs: number): fc.Arbitrary<WholeTrip> {
         claims: [],
         livePlaceIds: [],
         addedPlaceIds: [],
+        stopDelays: [],
       };
-      for (const { ends, state, ...claim } of bookings) {
+      for (const { ends, state, delayMin, ...claim } of bookings) {
         const [from, to] = ends
           .map((end) => end % calls.length)
           .sort((a, b) => a - b)
@@ -92,6 +94,7 @@ function drawTrip(towns: string[], nowMs: number): fc.Arbitrary<WholeTrip> {
         });
         trip.livePlaceIds = liveIds;
         if (state === 'confirmed') trip.addedPlaceIds.push(from![0], to![0]);
+        if (state === 'confirmed' && delayMin) trip.stopDelays.push({ placeId: to![0], delayMin });
       }
       return trip;
     });

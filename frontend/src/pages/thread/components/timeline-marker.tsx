@@ -14,6 +14,7 @@ import type { TimelineRow } from '@/src/utils/timeline';
 const LINE_TONES: Partial<Record<Line['code'], Tone>> = {
   accepted: 'green',
   pickup_moved: 'amber',
+  dropoff_moved: 'amber',
   automatic_reply: 'blue',
   declined: 'red',
   expired: 'red',
