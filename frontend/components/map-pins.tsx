@@ -1,5 +1,5 @@
 // What stands on a route map, on phones and on the web alike.
-import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import type { Ferry, LatLng } from '@carpool/domain/contracts/place-contract';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ const PINS = {
   origin: 'h-5 w-5 border-white bg-brand',
   stop: 'h-3.5 w-3.5 border-primary bg-card',
   destination: 'h-5 w-5 border-white bg-destination',
+  searched: 'h-5 w-5 border-card bg-blue',
   option: 'h-7 w-7 items-center justify-center border-2 border-primary bg-card',
 };
 
@@ -30,6 +31,8 @@ export interface RouteMapProps {
   polyline: string;
   /** A route that was not chosen, drawn in grey. */
   otherPolyline?: string;
+  /** The route's crossings, drawn over it in blue dashes. */
+  ferries?: readonly Ferry[];
   markers: readonly MapMarker[];
   onChoose?: (markerId: string) => void;
   car?: LatLng | null;

@@ -1,6 +1,6 @@
 // A route over the base map, for the web. It is plain React DOM, so that the share page can draw it too.
-import type { BaseMap } from '@carpool/domain/contracts/place-contract';
-import { memo, type ReactElement } from 'react';
+import type { BaseMap, Ferry, LatLng } from '@carpool/domain/contracts/place-contract';
+import { useMemo, type ReactElement } from 'react';
 import type { Colour } from '@/config/theme';
 import { placeTownNames, traceBaseMap, tracePath, type MapFrame, type MapLayer } from '@/src/utils/map-drawing';
 
@@ -8,18 +8,28 @@ interface MapSvgProps {
   frame: MapFrame;
   polyline: string;
   otherPolyline?: string;
+  ferries?: readonly Ferry[];
+  /** What stands on the map, for the names of towns to keep clear of. */
+  pins: readonly LatLng[];
   baseMap: BaseMap | undefined;
 }
 
 const paint = (colour: Colour): string => `var(--${colour})`;
 
-export const MapSvg = memo(function MapSvg({ frame, polyline, otherPolyline, baseMap }: MapSvgProps): ReactElement {
-  const route = tracePath(frame, [polyline]);
+export function MapSvg({ frame, polyline, otherPolyline, ferries = [], pins, baseMap }: MapSvgProps): ReactElement {
+  const ground = useMemo(() => (baseMap ? traceBaseMap(frame, baseMap) : []), [frame, baseMap]);
+  const route = useMemo(() => tracePath(frame, [polyline]), [frame, polyline]);
+  const crossings = tracePath(
+    frame,
+    ferries.map((ferry) => ferry.polyline),
+  );
   const layers: MapLayer[] = [
-    ...(baseMap ? traceBaseMap(frame, baseMap) : []),
+    ...ground,
     { path: tracePath(frame, otherPolyline ? [otherPolyline] : []), stroke: 'edge', strokeWidth: 3 },
     { path: route, stroke: 'card', strokeWidth: 7 },
     { path: route, stroke: 'primary', strokeWidth: 4 },
+    { path: crossings, stroke: 'card', strokeWidth: 7 },
+    { path: crossings, stroke: 'blue', strokeWidth: 3, dashes: '2 6' },
   ];
   return (
     <svg
@@ -50,12 +60,12 @@ export const MapSvg = memo(function MapSvg({ frame, polyline, otherPolyline, bas
         textAnchor="middle"
       >
         {baseMap &&
-          placeTownNames(frame, baseMap).map(({ name, x, y }, index) => (
-            <text key={index} x={x} y={y - 14}>
+          placeTownNames(frame, baseMap, pins).map(({ name, x, y }, index) => (
+            <text key={index} x={x} y={y} dominantBaseline="central">
               {name}
             </text>
           ))}
       </g>
     </svg>
   );
-});
+}

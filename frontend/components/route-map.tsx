@@ -1,8 +1,8 @@
 // A route on the phone's own map.
-import { useMemo, useRef, useState, useEffect, type ReactElement } from 'react';
-import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import { Fragment, useMemo, useRef, useState, useEffect, type ReactElement } from 'react';
+import type { Ferry, LatLng } from '@carpool/domain/contracts/place-contract';
 import { isRunningInExpoGo } from 'expo';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng as Coordinate } from 'react-native-maps';
 import { useColours } from '@/src/hooks/use-colours';
 import { useI18n } from '@/src/i18n/i18n';
@@ -13,14 +13,24 @@ import { CarPin, MAP_CLASSES, Pin, type RouteMapProps } from './map-pins';
 /** Expo Go holds no key of ours, so it keeps the platform's own map. */
 const PROVIDER = isRunningInExpoGo() ? undefined : PROVIDER_GOOGLE;
 const CENTRE = { x: 0.5, y: 0.5 };
+const DASH_PX = 8;
+const DASHES_AND_GAPS = 15;
 const edgePadding = { top: 40, right: 40, bottom: 40, left: 40 };
 
 const toCoordinate = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, longitude: lng });
+
+/** Google's map on iOS measures dashes in metres, and the others in pixels. */
+function toDashes({ fromKm, toKm }: Ferry): number[] {
+  const isInMetres = Platform.OS === 'ios' && PROVIDER !== undefined;
+  const length = isInMetres ? ((toKm - fromKm) * 1000) / DASHES_AND_GAPS : DASH_PX;
+  return [length, length];
+}
 
 export function RouteMap({
   label,
   polyline,
   otherPolyline,
+  ferries,
   markers,
   onChoose,
   car,
@@ -66,6 +76,21 @@ export function RouteMap({
           />
         )}
         <Polyline coordinates={route} strokeColor={colours.primary} strokeWidth={4} />
+        {ferries?.map((ferry) => {
+          const crossing = decodeRoute(ferry.polyline).map(toCoordinate);
+          return (
+            <Fragment key={ferry.fromKm}>
+              <Polyline coordinates={crossing} strokeColor={colours.card} strokeWidth={6} zIndex={1} />
+              <Polyline
+                coordinates={crossing}
+                strokeColor={colours.blue}
+                strokeWidth={4}
+                lineDashPattern={toDashes(ferry)}
+                zIndex={2}
+              />
+            </Fragment>
+          );
+        })}
         {markers.map((marker) => (
           <Marker
             key={marker.id}

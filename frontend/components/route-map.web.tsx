@@ -16,6 +16,7 @@ const SPOT_CLASSES = 'absolute h-11 w-11 items-center justify-center';
 function FramedMap({
   polyline,
   otherPolyline,
+  ferries,
   markers,
   onChoose,
   car,
@@ -33,7 +34,14 @@ function FramedMap({
   };
   return (
     <>
-      <MapSvg frame={frame} polyline={polyline} otherPolyline={otherPolyline} baseMap={useBaseMap(frame)} />
+      <MapSvg
+        frame={frame}
+        polyline={polyline}
+        otherPolyline={otherPolyline}
+        ferries={ferries}
+        pins={markers}
+        baseMap={useBaseMap(frame)}
+      />
       {markers.map((marker) =>
         marker.kind === 'option' && onChoose ? (
           <Tappable

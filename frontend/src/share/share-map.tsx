@@ -16,7 +16,7 @@ function FramedMap({ view: { polyline, position, from, to }, size }: { view: Liv
   const place = (point: LatLng): CSSProperties => ({ left: frame.project(point).x, top: frame.project(point).y });
   return (
     <>
-      <MapSvg frame={frame} polyline={polyline} baseMap={useBaseMap(frame)} />
+      <MapSvg frame={frame} polyline={polyline} pins={[from, to]} baseMap={useBaseMap(frame)} />
       <span className={`${PIN} h-5 w-5 bg-brand`} style={place(from)} />
       <span className={`${PIN} h-5 w-5 bg-destination`} style={place(to)} />
       {position && <span className={`${PIN} h-7 w-7 bg-blue`} style={place(position)} />}

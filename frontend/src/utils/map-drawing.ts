@@ -10,6 +10,8 @@ const MAX_SCALE = 64_000;
 const MAX_LAT = 85;
 const LETTER_WIDTH_PX = 6.5;
 const LINE_HEIGHT_PX = 16;
+/** From a town to the middle of its name, which clears a pin that stands on the town. */
+const NAME_OFFSET_PX = 18;
 
 export interface Point {
   x: number;
@@ -100,18 +102,25 @@ export function traceBaseMap(frame: MapFrame, map: BaseMap): MapLayer[] {
   ];
 }
 
-/** The towns whose names, centred on them, fit in the view without touching a larger town's. */
-export function placeTownNames(frame: MapFrame, map: BaseMap): (Point & { name: string })[] {
+/** The middles of the names that fit in the view, over their town or else under it, clear of pins and larger towns. */
+export function placeTownNames(frame: MapFrame, map: BaseMap, pins: readonly LatLng[]): (Point & { name: string })[] {
+  const pinPoints = pins.map(frame.project);
   const placed: (Point & { name: string; reach: number })[] = [];
   for (const town of map.towns) {
     const { x, y } = frame.project(town);
     const reach = (town.name.length * LETTER_WIDTH_PX) / 2 + 6;
     const centre = Math.min(Math.max(x, reach), frame.width - reach);
     const isInView = x > 0 && x < frame.width && y > 2 * LINE_HEIGHT_PX && y < frame.height;
-    const touches = placed.some(
-      (other) => Math.abs(other.x - centre) < other.reach + reach && Math.abs(other.y - y) < 2 * LINE_HEIGHT_PX,
+    const middle = [y - NAME_OFFSET_PX, y + NAME_OFFSET_PX].find(
+      (nameY) =>
+        nameY < frame.height - LINE_HEIGHT_PX / 2 &&
+        !pinPoints.some((pin) => Math.abs(pin.x - centre) < reach && Math.abs(pin.y - nameY) < LINE_HEIGHT_PX),
     );
-    if (isInView && !touches) placed.push({ name: town.name, x: centre, y, reach });
+    if (!isInView || middle === undefined) continue;
+    const touches = placed.some(
+      (other) => Math.abs(other.x - centre) < other.reach + reach && Math.abs(other.y - middle) < 2 * LINE_HEIGHT_PX,
+    );
+    if (!touches) placed.push({ name: town.name, x: centre, y: middle, reach });
   }
   return placed;
 }

@@ -33,6 +33,7 @@ function MeetingMap({ booking }: { booking: BookingDetail }): ReactElement | nul
       className="h-44"
       label={t('booking.detail.map', { from: pickup.label, to: dropoff.label })}
       polyline={trip.polyline}
+      ferries={trip.ferries}
       focus={[pickup, dropoff]}
       markers={[
         { id: 'pickup', lat: pickup.lat, lng: pickup.lng, label: pickup.label, kind: 'origin' },

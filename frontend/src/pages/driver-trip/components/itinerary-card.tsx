@@ -48,6 +48,7 @@ export function ItineraryCard({ trip, riders }: { trip: DrivenTrip; riders: Book
           className="h-44"
           label={t('booking.detail.map', { from: trip.originPlace.label, to: trip.destPlace.label })}
           polyline={itinerary.polyline}
+          ferries={itinerary.ferries}
           markers={calls.map(({ place: { placeId, lat, lng, label }, kind }) => ({
             id: placeId,
             lat,

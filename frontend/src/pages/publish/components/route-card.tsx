@@ -110,6 +110,7 @@ function Roads({ form, routes, route }: { form: TripForm; routes: RouteChoice[];
         label={t('search.trip.map')}
         polyline={route.polyline}
         otherPolyline={routes.find((choice) => choice !== route)?.polyline}
+        ferries={route.ferries}
         markers={markers}
         className="h-44 rounded-2xl"
       />
