@@ -1,15 +1,15 @@
 // A route's ferry crossings, each with its time and the fare that passengers pay outside the booking.
-import type { Ferry } from '@carpool/domain/contracts/place-contract';
+import type { Ride } from '@carpool/domain/contracts/search-contract';
 import Ship from 'lucide-react-native/icons/ship';
 import type { ReactElement } from 'react';
 import { useI18n } from '@/src/i18n/i18n';
 import { Notice } from './notice';
 
-export function FerryNotices({ ferries }: { ferries: readonly Ferry[] }): ReactElement[] {
+export function FerryNotices({ ferries }: Pick<Ride, 'ferries'>): ReactElement[] {
   const { t, format } = useI18n();
-  return ferries.map(({ name, fromKm, durationMin, perPersonCents }) => (
+  return ferries.map(({ name, durationMin, perPersonCents }, index) => (
     <Notice
-      key={fromKm}
+      key={index}
       tone="blue"
       icon={Ship}
       title={name}

@@ -1,7 +1,9 @@
-// Places in order beside a rail of dots: green for the start, orange for the end.
+// Places in order beside a rail of dots: green for the start, orange for the end, a ship for a ferry.
+import Ship from 'lucide-react-native/icons/ship';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { cx } from '@/src/utils/class-names';
+import { Icon } from './icon';
 import { Text } from './text';
 
 const DOTS = {
@@ -16,7 +18,7 @@ export interface RailStop {
   /** Already formatted. */
   time?: string;
   /** By default the first is the origin and the last the destination. */
-  kind?: keyof typeof DOTS;
+  kind?: keyof typeof DOTS | 'ferry';
   /** Goes under the text. */
   extra?: ReactNode;
 }
@@ -27,19 +29,24 @@ export function RouteRail({ stops }: { stops: readonly RailStop[] }): ReactEleme
       {stops.map(({ label, detail, time, kind, extra }, index) => {
         const [isFirst, isLast] = [index === 0, index === stops.length - 1];
         const dot = kind ?? (isFirst ? 'origin' : isLast ? 'destination' : 'stop');
+        const variant = dot === 'origin' || dot === 'destination' ? 'strong' : 'body';
         return (
           <View key={index} className="flex-row gap-3">
             <View className="w-3 items-center">
-              <View className={cx('h-1.5 w-0.5', !isFirst && 'bg-line')} />
-              <View className={cx('rounded-full', DOTS[dot])} />
+              <View className={cx('w-0.5', dot === 'ferry' ? 'h-1' : 'h-1.5', !isFirst && 'bg-line')} />
+              {dot === 'ferry' ? (
+                <Icon icon={Ship} tone="blue" size={16} />
+              ) : (
+                <View className={cx('rounded-full', DOTS[dot])} />
+              )}
               {!isLast && <View className="w-0.5 flex-1 bg-line" />}
             </View>
             <View className={cx('flex-1', !isLast && 'pb-3')}>
               <View className="flex-row items-start justify-between gap-3">
-                <Text variant={dot === 'stop' ? 'body' : 'strong'} className="flex-1">
+                <Text variant={variant} className="flex-1">
                   {label}
                 </Text>
-                {time !== undefined && <Text variant={dot === 'stop' ? 'body' : 'strong'}>{time}</Text>}
+                {time !== undefined && <Text variant={variant}>{time}</Text>}
               </View>
               {detail !== undefined && (
                 <Text variant="small" tone="muted">

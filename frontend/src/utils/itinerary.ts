@@ -3,6 +3,15 @@ import type { Place } from '@carpool/domain/contracts/place-contract';
 import type { Ride } from '@carpool/domain/contracts/search-contract';
 import type { Trip } from '@carpool/domain/contracts/trip-contract';
 
+/** Closer than this, a meeting point is where the passenger asked for. */
+const SAME_SPOT_KM = 0.1;
+
+export const isWhereAsked = ({ distanceKm }: Ride['pickup']): boolean => distanceKm < SAME_SPOT_KM;
+
+/** Whether the ride starts or ends in another town than its trip does. */
+export const isPartOfTrip = ({ pickup, dropoff }: Ride, originCity: string, destCity: string): boolean =>
+  pickup.place.city !== originCity || dropoff.place.city !== destCity;
+
 export interface Call {
   place: Place;
   at: string;

@@ -57,6 +57,9 @@ export const search = {
   empty: {
     title: 'No rides yet on this route',
     hint: 'An alert tells you as soon as a seat opens up that day.',
+    passed: 'This date has passed',
+    passedHint: 'Choose a day that is still to come.',
+    searchDay: 'Search on %{date}',
     filtered: 'No rides match your filters',
     clearFilters: 'Clear filters',
     otherDay: { one: 'See %{count} ride on %{date}', other: 'See %{count} rides on %{date}' },
@@ -83,6 +86,12 @@ export const search = {
     before: '%{duration} before your time',
     freeSeats: { one: '%{count} free seat', other: '%{count} free seats' },
     suited: 'Fits your preferences',
+    ferryFare: {
+      one: 'Ferry: about %{fare} extra per person',
+      other: '%{count} ferries: about %{fare} extra per person',
+    },
+    ferryFree: { one: 'Ferry: free for passengers', other: '%{count} ferries: free for passengers' },
+    own: 'Your trip',
     partOf: 'Part of a %{route} trip',
   },
   trip: {
@@ -93,6 +102,7 @@ export const search = {
     pickupInTown: 'Your pickup, at a spot agreed in chat',
     dropoff: 'Your drop-off',
     meetingPoint: 'Choose where to meet',
+    centreOf: '%{city} centre',
     meetingMap: 'Map of the meeting points',
     book: 'Book',
     manage: 'Manage your trip',
@@ -125,6 +135,7 @@ export const search = {
       'Everyone aboard shares the fuel, about %{fuel} over your %{distance}, and the trip’s %{tolls} in tolls.',
   },
   ferry: {
+    crossing: 'Ferry · %{duration} with check-in',
     withFare:
       'This trip takes a ferry: %{duration} with check-in. Each passenger pays the ferry about %{fare}, on top of the seat price.',
     noFare: 'This trip takes a ferry: %{duration} with check-in. Passengers pay no fare.',

@@ -58,6 +58,9 @@ export const search: typeof english = {
   empty: {
     title: 'Pas encore de trajet sur ce parcours',
     hint: 'Une alerte vous prévient dès qu’une place s’offre ce jour-là.',
+    passed: 'Cette date est passée',
+    passedHint: 'Choisissez un jour à venir.',
+    searchDay: 'Chercher le %{date}',
     filtered: 'Aucun trajet ne répond à vos filtres',
     clearFilters: 'Effacer les filtres',
     otherDay: { one: 'Voir %{count} trajet le %{date}', other: 'Voir %{count} trajets le %{date}' },
@@ -84,6 +87,15 @@ export const search: typeof english = {
     before: '%{duration} avant votre heure',
     freeSeats: { one: '%{count} place libre', other: '%{count} places libres' },
     suited: 'Selon vos préférences',
+    ferryFare: {
+      one: 'Traversier : env. %{fare} en sus par personne',
+      other: '%{count} traversiers : env. %{fare} en sus par personne',
+    },
+    ferryFree: {
+      one: 'Traversier : gratuit pour les passagers',
+      other: '%{count} traversiers : gratuits pour les passagers',
+    },
+    own: 'Votre trajet',
     partOf: 'Tronçon du trajet %{route}',
   },
   trip: {
@@ -94,6 +106,7 @@ export const search: typeof english = {
     pickupInTown: 'Vous montez ici, à l’endroit convenu par message',
     dropoff: 'Vous descendez ici',
     meetingPoint: 'Choisissez le point de rencontre',
+    centreOf: '%{city} (centre)',
     meetingMap: 'Carte des points de rencontre',
     book: 'Réserver',
     manage: 'Gérer votre trajet',
@@ -126,6 +139,7 @@ export const search: typeof english = {
       'Tout le monde à bord partage l’essence, environ %{fuel} pour vos %{distance}, et les %{tolls} de péages du trajet.',
   },
   ferry: {
+    crossing: 'Traversier · %{duration} avec l’embarquement',
     withFare:
       'Ce trajet prend un traversier : %{duration} avec l’embarquement. Chaque passager y paie environ %{fare}, en plus du prix de sa place.',
     noFare: 'Ce trajet prend un traversier : %{duration} avec l’embarquement. C’est gratuit pour les passagers.',

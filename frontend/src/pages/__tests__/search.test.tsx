@@ -13,6 +13,7 @@ import { openPage, press, renderApp, sandbox, type } from '@/jest/render-app';
 import { publishTrip } from '../../../../backend/harness/trip-fixtures';
 import { haptics } from '../../ports/haptics';
 import { navigationRef } from '../../router/navigation';
+import { decodeRoute } from '../../utils/map-drawing';
 
 async function choosePlace(field: RegExp, typed: string, label: string) {
   await press(field);
@@ -76,6 +77,21 @@ test('an unverified user can choose a meeting point on the map, but not book', a
   const pin = screen.UNSAFE_getAllByType('Marker').at(-1);
   fireEvent.press(pin);
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(pin.props.title, { exact: false });
+});
+
+test('the phone’s map draws a crossing in dashes, and marks the place that was searched from', async () => {
+  const trip = await publishTrip(await sandbox.createUser(), { originId: 'halifax-ns', destId: 'st-johns-nl' });
+  await renderApp(await sandbox.createUser());
+  openPage('TripDetail', { id: trip.id, from: 'truro-ns' });
+
+  expect(await screen.findByText(/^Ferry · 9.h with check-in$/)).toBeOnTheScreen();
+  const dashed = screen.UNSAFE_getAllByType('Polyline').find(({ props }) => props.lineDashPattern);
+  expect(dashed.props.coordinates).toEqual(
+    decodeRoute(trip.ferries[0].polyline).map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
+  );
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType('Marker').map(({ props }) => props.title)).toContain('Truro centre'),
+  );
 });
 
 test('a trip is published with a typed price and a time from the phone’s own picker', async () => {

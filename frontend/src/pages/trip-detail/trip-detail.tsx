@@ -39,7 +39,7 @@ export function TripDetailPage({ route: { params } }: PageProps<'TripDetail'>): 
               />
             )}
             <Itinerary trip={trip} ride={choice?.ride} />
-            <FerryNotices ferries={trip.ferries} />
+            <FerryNotices ferries={(choice?.ride ?? trip).ferries} />
             <DriverCard trip={trip} />
             {choice && (
               <>

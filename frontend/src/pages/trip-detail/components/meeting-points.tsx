@@ -7,10 +7,12 @@ import { Card } from '@/components/card';
 import { RadioCard, RadioGroup } from '@/components/choice';
 import { Pin, type MapMarker } from '@/components/map-pins';
 import { RouteMap } from '@/components/route-map';
+import { Text } from '@/components/text';
 import { usePlace } from '@/src/hooks/use-places';
 import type { RideChoice } from '@/src/hooks/use-ride-choice';
 import { useI18n } from '@/src/i18n/i18n';
-import { describeDistance, joinDetails } from '@/src/i18n/ride-text';
+import { describeDistance, joinDetails, nameSearchedPlace } from '@/src/i18n/ride-text';
+import { isWhereAsked } from '@/src/utils/itinerary';
 
 const LETTERS = 'ABC';
 
@@ -38,18 +40,32 @@ export function MeetingPoints({ trip, rides, choice, fromId }: MeetingPointsProp
     };
     return { ride, marker };
   });
-  const markers = options.map(({ marker }) => marker);
+  // A meeting point at the very place marks it already.
+  const searched: MapMarker | undefined =
+    from && !rides.some(({ pickup }) => isWhereAsked(pickup))
+      ? { ...from, id: from.placeId, kind: 'searched', label: nameSearchedPlace(from, i18n) }
+      : undefined;
+  const markers = [...(searched ? [searched] : []), ...options.map(({ marker }) => marker)];
   const pricesDiffer = rides.some(({ totalCents }) => totalCents !== choice.ride.totalCents);
   return (
     <Card title={title}>
       <RouteMap
         label={t('search.trip.meetingMap')}
         polyline={trip.polyline}
+        ferries={trip.ferries}
         markers={markers}
         focus={markers}
         className="h-52 rounded-2xl"
         onChoose={choice.choosePickup}
       />
+      {searched && (
+        <View aria-hidden className="flex-row items-center gap-2">
+          <Pin marker={searched} />
+          <Text variant="small" tone="muted" className="flex-1">
+            {searched.label}
+          </Text>
+        </View>
+      )}
       <RadioGroup label={title}>
         {options.map(({ ride: { pickup, totalCents }, marker }) => (
           <RadioCard
