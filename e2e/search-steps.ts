@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button } from './booking-steps';
 import { expect } from './fixtures';
 
-export const rideCards = (page: Page) => page.getByRole('button', { name: /free seats?/ });
+export const rideCards = (page: Page) => page.getByRole('button', { name: /free seats?|places? libres?/ });
 
 export function resultsPath(from: string, to: string, date: string, seats = 1) {
   return `/app/results?from=${from}&to=${to}&date=${date}&seats=${seats}`;

@@ -2,7 +2,9 @@
 import type { Match } from '@carpool/domain/contracts/search-contract';
 import { priceSeats } from '@carpool/domain/rules/price-rules';
 import Armchair from 'lucide-react-native/icons/armchair';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Clock from 'lucide-react-native/icons/clock';
+import Ship from 'lucide-react-native/icons/ship';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
@@ -21,11 +23,13 @@ import {
   describeArrival,
   describeDistance,
   describeDuration,
+  describeFerries,
   describeTimeDiff,
   joinDetails,
 } from '@/src/i18n/ride-text';
 import { useAppNavigation } from '@/src/router/navigation';
 import type { Journey } from '@/src/store/recent-store';
+import { isPartOfTrip } from '@/src/utils/itinerary';
 import { joinEnds } from '@/src/utils/place-names';
 
 function DriverAndPrice({ match, seats }: { match: Match; seats: number }): ReactElement {
@@ -59,6 +63,19 @@ function DriverAndPrice({ match, seats }: { match: Match; seats: number }): Reac
   );
 }
 
+function FerryLine({ match }: { match: Match }): ReactElement | null {
+  const ferries = describeFerries(match, useI18n());
+  if (!ferries) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon icon={Ship} tone="blue" size={16} />
+      <Text variant="small" tone="blue" className="flex-1 font-medium">
+        {ferries}
+      </Text>
+    </View>
+  );
+}
+
 function Facts({ match }: { match: Match }): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
@@ -79,11 +96,12 @@ function Facts({ match }: { match: Match }): ReactElement {
 }
 
 /** What ranks the ride besides its distances, which stand under its places. */
-function Reasons({ match: { trip, timeDiffMin, pickup, dropoff } }: { match: Match }): ReactElement | null {
+function Reasons({ match }: { match: Match }): ReactElement | null {
   const i18n = useI18n();
   const { t } = i18n;
   const wanted = useMe().prefs;
-  const isPartial = pickup.place.city !== trip.originCity || dropoff.place.city !== trip.destCity;
+  const { trip, timeDiffMin } = match;
+  const isPartial = isPartOfTrip(match, trip.originCity, trip.destCity);
   const reasons = joinDetails([
     timeDiffMin !== null && describeTimeDiff(timeDiffMin, i18n),
     wanted.length > 0 && wanted.every((pref) => trip.prefs.includes(pref)) && t('search.ride.suited'),
@@ -107,16 +125,18 @@ function Reasons({ match: { trip, timeDiffMin, pickup, dropoff } }: { match: Mat
 
 export function ResultCard({ match, journey }: { match: Match; journey: Journey }): ReactElement {
   const i18n = useI18n();
-  const { format } = i18n;
+  const { t, format } = i18n;
   const navigation = useAppNavigation();
   const { trip, pickup, dropoff } = match;
   const { from, to, seats } = journey;
+  const isOwn = useMe().id === trip.driver.id;
   const pickupDetail = describeDistance(pickup, usePlace(from), i18n);
   const dropoffDetail = describeDistance(dropoff, usePlace(to), i18n);
   const open = (): void =>
     navigation.navigate('TripDetail', { id: trip.id, from, to, pickupId: pickup.place.placeId, seats: String(seats) });
   return (
     <Card onPress={open}>
+      {isOwn && <Badge tone="green" icon={CarFront} label={t('search.ride.own')} className="self-start" />}
       <DriverAndPrice match={match} seats={seats} />
       <RouteRail
         stops={[
@@ -128,6 +148,7 @@ export function ResultCard({ match, journey }: { match: Match; journey: Journey 
           },
         ]}
       />
+      <FerryLine match={match} />
       <Facts match={match} />
       <Reasons match={match} />
     </Card>
