@@ -2,7 +2,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '@/src/hooks/use-text-scale';
 import { useI18n } from '@/src/i18n/i18n';
 import { IconButton } from './button';
 import { RowLabel } from './row-label';
@@ -25,10 +26,10 @@ interface StepperProps {
 
 export function Stepper({ label, hint, value, min, max, step = 1, valueLabel, onChange }: StepperProps): ReactElement {
   const { t } = useI18n();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <View className="flex-1 flex-row" style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}>
+      <View className="flex-1 flex-row" style={{ minWidth: MIN_LABEL_WIDTH * textScale }}>
         <RowLabel label={label} hint={hint} />
       </View>
       <View className="flex-row items-center gap-2">

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
+import { useTextScale } from '@/src/hooks/use-text-scale';
 import { useI18n } from '@/src/i18n/i18n';
 import { cx } from '@/src/utils/class-names';
 
@@ -45,9 +46,9 @@ interface DayStripProps {
 /** It shows as many days as fit, around the chosen one, so that a tap at either end brings more. */
 export function DayStrip({ days, date, onChoose }: DayStripProps): ReactElement {
   const { t } = useI18n();
-  const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
-  const count = Math.max(3, Math.floor(width / (DAY_WIDTH * fontScale)));
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const count = Math.max(3, Math.floor(width / (DAY_WIDTH * textScale)));
   const centred = days.findIndex((day) => day.date === date) - Math.floor((count - 1) / 2);
   const first = Math.max(0, Math.min(centred, days.length - count));
   return (
