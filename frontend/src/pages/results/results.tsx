@@ -50,7 +50,7 @@ export function ResultsPage({ route: { params } }: PageProps<'Results'>): ReactE
       onRefresh={results.refresh}
     >
       {results.days ? <DayStrip days={results.days} date={date} onChoose={showDay} /> : <View />}
-      <FilterBar results={results} seats={journey.seats} />
+      {!results.firstOpenDate && <FilterBar results={results} seats={journey.seats} />}
       <View className="grow gap-3 px-4 pb-4">
         {results.matches.data?.total !== 0 && (
           <Tabs

@@ -1,6 +1,7 @@
 // A search that found nothing, and the ways forward: fewer filters, an alert, or another day.
 import type { DaySummary } from '@carpool/domain/contracts/search-contract';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CarFront from 'lucide-react-native/icons/car-front';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
@@ -56,14 +57,27 @@ interface NoRidesProps {
 
 export function NoRides({ journey, results, onChooseDay }: NoRidesProps): ReactElement {
   const { t, format } = useI18n();
+  const { firstOpenDate } = results;
   const other = findClosestDay(results.days ?? [], journey.date);
   const otherDay = other && (
     <Button
       label={t('search.empty.otherDay', { count: other.rides, date: format.date(other.date) })}
-      variant="ghost"
+      variant={firstOpenDate ? 'primary' : 'ghost'}
       onPress={() => onChooseDay(other.date)}
     />
   );
+  if (firstOpenDate) {
+    return (
+      <EmptyState icon={CalendarX} tone="grey" title={t('search.empty.passed')} message={t('search.empty.passedHint')}>
+        {otherDay ?? (
+          <Button
+            label={t('search.empty.searchDay', { date: format.date(firstOpenDate) })}
+            onPress={() => onChooseDay(firstOpenDate)}
+          />
+        )}
+      </EmptyState>
+    );
+  }
   if (countFilters(results.filters) > 0) {
     return (
       <EmptyState icon={SlidersHorizontal} tone="grey" title={t('search.empty.filtered')}>
