@@ -1,17 +1,14 @@
 // Where leaving the drawn route, or standing still, is no cause for alarm.
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
 import { estimateRadiusM } from './city-extent';
-import { readGeoFile } from './geo-files';
 import type { GeoPlace, Route } from './geo-types';
-import { isInBox, measureM } from './geometry';
+import { measureM } from './geometry';
 import { PLACE_RECORDS, PLACES, requirePlace } from './place-catalogue';
 
 const MIN_RADIUS_M = 3000;
 /** Queues for the busiest ferries reach this far back. */
 const TERMINAL_M = 3000;
 const MIN_METROPOLIS_POPULATION = 100_000;
-const DOUBT_M = 3000;
-const DOUBTFUL_ROADS = readGeoFile('inputs/doubtful-roads');
 
 /** The way to a town far from our roads is only a straight line, so its area takes in all of that way. */
 function findRadiusM({ index, population }: GeoPlace): number {
@@ -38,7 +35,5 @@ export function isAtFerry({ ferries }: Pick<Route, 'ferries'>, atM: number): boo
   return ferries.some(({ fromM, toM }) => atM >= fromM - TERMINAL_M && atM <= toM + TERMINAL_M);
 }
 
-/** How far our line may lie from the real road here, beyond the usual: add it to the off-route distance allowed. */
-export function findRoadDoubtM(position: LatLng): number {
-  return DOUBTFUL_ROADS.some(({ box }) => isInBox(position, box)) ? DOUBT_M : 0;
-}
+/** No road has an allowance. This remains only for its caller in tracking/car-watch.ts. */
+export const findRoadDoubtM: (position: LatLng) => number = () => 0;

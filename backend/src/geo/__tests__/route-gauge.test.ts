@@ -1,4 +1,4 @@
-import { findRoadDoubtM, isAtFerry, isInBuiltUpArea } from '../alert-zones';
+import { isAtFerry, isInBuiltUpArea } from '../alert-zones';
 import { requirePlace } from '../place-catalogue';
 import { findPointAt, locateOnRoute } from '../route-gauge';
 import { planRoute } from '../route-planner';
@@ -34,11 +34,6 @@ test('a ferry’s queue and crossing are told from the open road', () => {
   const { fromM, toM } = route.ferries[0]!;
   const marks = [fromM - 10_000, fromM - 1000, (fromM + toM) / 2, toM + 10_000];
   expect(marks.map((atM) => isAtFerry(route, atM))).toEqual([false, true, true, false]);
-});
-
-test('only roads whose line is in doubt get more room', () => {
-  expect(findRoadDoubtM({ lat: 45.645, lng: -75.02 })).toBe(3000);
-  expect(toPlaces('red-deer-ab', 'drummondville-qc').map(findRoadDoubtM)).toEqual([0, 0]);
 });
 
 test.each([
