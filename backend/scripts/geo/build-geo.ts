@@ -7,14 +7,16 @@ import { PointIndex } from '../../src/geo/point-index';
 import { addFerries, markTolls } from './add-charges';
 import { attachPlace } from './attach-places';
 import { contractMesh } from './contract-mesh';
-import { placeListedPoints, placeRoadsidePoints, type Placed } from './derive-meeting-points';
 import { drawBaseMap } from './draw-base-map';
 import { readInput } from './input-files';
 import { joinRoads } from './join-roads';
+import { placeListedPoints } from './listed-points';
+import type { Placed } from './placed';
 import { readRoads } from './read-roads';
 import { readTowns } from './read-towns';
 import { createVertex, type Vertex } from './road-mesh';
 import { createSpeedRule } from './road-speeds';
+import { placeRoadsidePoints } from './roadside-points';
 
 const MIN_STREET_REACH_M = 1000;
 const NOTABLE_OFF_ROAD_M = 1500;
@@ -34,16 +36,17 @@ function placeTown(town: PlaceRecord, roads: PointIndex<Vertex>): Placed {
 }
 
 /** Trips store place ids, so a rebuild may add places but never lose one. */
-function checkIdsKept(places: PlaceRecord[]): void {
+function checkIdsKept(places: PlaceRecord[], before: PlaceRecord[]): void {
   const ids = new Set(places.map(({ placeId }) => placeId));
   if (ids.size < places.length) throw new Error('Two places have the same id.');
-  const lost = readGeoFile('built/places').filter(({ placeId }) => !ids.has(placeId));
+  const lost = before.filter(({ placeId }) => !ids.has(placeId));
   if (lost.length > 0) throw new Error(`This build would lose ${lost.map(({ placeId }) => placeId).join(', ')}`);
 }
 
 const folder = process.argv[2];
 if (!folder) throw new Error('Give the folder that holds Natural Earth’s cultural/ and physical/ shapefiles.');
 
+const before = readGeoFile('built/places');
 const towns = readTowns();
 const lines = await readRoads(folder);
 const vertices = joinRoads(lines, createSpeedRule(towns));
@@ -58,10 +61,10 @@ const placed = [
   ...connected,
   ...towns.filter(isRoadless).map((record) => ({ record, vertex: createVertex(record) })),
   ...placeListedPoints(towns, roads),
-  ...placeRoadsidePoints(connected, roads),
+  ...placeRoadsidePoints(connected, roads, before),
 ];
 const places = placed.map(({ record }) => record);
-checkIdsKept(places);
+checkIdsKept(places, before);
 const graph = contractMesh(placed.map(({ vertex }) => vertex));
 
 writeGeoFile('built/places', places);

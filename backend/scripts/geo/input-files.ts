@@ -36,7 +36,8 @@ interface InputFiles {
     /** Towns near a road that they can't drive to. */
     roadless: string[];
   };
-  'meeting-places': { city: string; name: Name; at: Pair }[];
+  'meeting-places': { city: string; name: Name; at: Pair; aliases?: string[] }[];
+  'trunk-highways': string[];
 }
 
 export function readInput<File extends keyof InputFiles>(name: File): InputFiles[File] {

@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import type { BaseMap, Place } from '@carpool/domain/contracts/place-contract';
 import type { Text } from '@carpool/domain/utils/text';
 import { assetPath } from '../config/paths';
-import type { Box } from './geometry';
 
 /** Latitude, then longitude. */
 export type Pair = [number, number];
@@ -54,8 +53,8 @@ export type EdgeRecord = [
 ];
 
 export interface GeoFiles {
-  'inputs/doubtful-roads': { why: string; box: Box }[];
   'inputs/ferries': FerryRecord[];
+  'inputs/ferry-islands': { name: string; outline: Pair[] }[];
   'inputs/tolls': TollRecord[];
   'built/places': PlaceRecord[];
   'built/roads': { nodes: string; edges: EdgeRecord[] };
@@ -67,5 +66,8 @@ export const locateGeoFile = (name: string): string => assetPath(`backend/data/g
 export function readGeoFile<File extends keyof GeoFiles>(name: File): GeoFiles[File] {
   return JSON.parse(readFileSync(locateGeoFile(name), 'utf8')) as GeoFiles[File];
 }
+
+/** The town that a meeting point was made for. Where that is a neighbourhood, it is not the point's `cityId`. */
+export const toTownId = ({ placeId }: PlaceRecord): string => placeId.split('.')[0]!;
 
 export const toText = (name: Name): Text => (typeof name === 'string' ? { en: name, fr: name } : name);
