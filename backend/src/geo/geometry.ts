@@ -57,6 +57,14 @@ export function isInBox({ lat, lng }: LatLng, [west, south, east, north]: Box): 
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+export function isInRing({ lat, lng }: LatLng, ring: readonly LatLng[]): boolean {
+  const sidesToEast = ring.filter((a, i) => {
+    const b = ring.at(i - 1)!;
+    return a.lat > lat !== b.lat > lat && interpolate(a, b, (lat - a.lat) / (b.lat - a.lat)).lng > lng;
+  });
+  return sidesToEast.length % 2 === 1;
+}
+
 export const toLatLng = ([lat, lng]: readonly [number, number]): LatLng => ({ lat, lng });
 
 export function encodePath(path: readonly LatLng[]): string {

@@ -1,5 +1,6 @@
 // The road network in memory. An arc is an edge in one direction: twice the edge's index, plus 1 if reversed.
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
+import { findIsland } from './ferry-islands';
 import { readGeoFile, type FerryRecord, type TollRecord } from './geo-files';
 import type { GeoPlace } from './geo-types';
 import { decodePath, measureM } from './geometry';
@@ -64,10 +65,11 @@ export const WEIGHTS = {
 
 let nodeIndex: PointIndex<RoadNode> | undefined;
 
-/** Where a place joins the graph, and the metres of street that it takes to get there. */
+/** Where a place joins the graph on its own side of the water, and the metres of street that it takes to get there. */
 export function findEntry(place: GeoPlace): { node: number; streetM: number } {
   if (place.index >= 0) return { node: place.index, streetM: 0 };
   nodeIndex ??= new PointIndex(NODES);
-  const node = nodeIndex.findNearest(place, Infinity)!;
+  const island = findIsland(place);
+  const node = nodeIndex.findNearest(place, Infinity, (other) => findIsland(other) === island)!;
   return { node: node.index, streetM: measureM(place, node) * STREET_WINDING };
 }
