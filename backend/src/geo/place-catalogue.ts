@@ -1,9 +1,10 @@
 // Every known place, by id and by position.
 import { toPositionId, type LatLng, type Place } from '@carpool/domain/contracts/place-contract';
 import { unknownPlace } from '@carpool/domain/refusals/place-refusals';
-import type { Language, Text } from '@carpool/domain/utils/text';
+import type { Language } from '@carpool/domain/utils/text';
 import { readGeoFile, toText, type PlaceRecord } from './geo-files';
 import type { GeoPlace } from './geo-types';
+import { createLabelRule, writeOf } from './place-labels';
 import { PointIndex } from './point-index';
 
 /** A position farther than this from every town is not in the Canada that we serve. */
@@ -12,19 +13,12 @@ const POSITION_ID = /^at:(-?\d{1,2}(?:\.\d+)?):(-?\d{1,3}(?:\.\d+)?)$/;
 
 export const PLACE_RECORDS: readonly PlaceRecord[] = readGeoFile('built/places');
 const indexes = new Map(PLACE_RECORDS.map(({ placeId }, index) => [placeId, index]));
-
-function writeLabel(record: PlaceRecord, city: Text): Text {
-  const { en, fr } = toText(record.name);
-  if (record.kind === 'city') return { en: `${en}, ${record.province}`, fr: `${fr}, ${record.province}` };
-  if (record.isRoadside) return { en: `${en} at ${city.en}`, fr: `${fr} à ${city.fr}` };
-  const addCity = (name: string, cityName: string): string => (name.includes(cityName) ? name : `${name}, ${cityName}`);
-  return { en: addCity(en, city.en), fr: addCity(fr, city.fr) };
-}
+const writeLabel = createLabelRule(PLACE_RECORDS);
 
 export const PLACES: readonly GeoPlace[] = PLACE_RECORDS.map((record, index) => {
   const { placeId, kind, lat, lng, province, timeZone, cityId = placeId, population = 0 } = record;
   const city = toText(PLACE_RECORDS[indexes.get(cityId)!]!.name);
-  const label = writeLabel(record, city);
+  const label = writeLabel(record);
   return { placeId, label, kind, lat, lng, city: city.en, province, timeZone, index, cityId, population };
 });
 
@@ -40,7 +34,7 @@ function findPosition(placeId: string): GeoPlace | undefined {
   const position = { lat: Number(lat), lng: Number(lng) };
   const town = lat ? findNearestTown(position) : undefined;
   if (!town) return undefined;
-  const label = { en: `Near ${town.label.en}`, fr: `Près de ${town.label.fr}`.replace(/de (?=[AÂEÉIÎOU])/, 'd’') };
+  const label = { en: `Near ${town.label.en}`, fr: `Près ${writeOf(town.label.fr)}` };
   return { ...town, ...position, placeId: toPositionId(position), label, kind: 'position', index: -1, population: 0 };
 }
 
