@@ -1,11 +1,12 @@
 // Autocomplete: the places that best match the start of a name, as people type it.
 import { distance } from 'fastest-levenshtein';
 import { LRUCache } from 'lru-cache';
-import { toText } from './geo-files';
 import type { GeoPlace } from './geo-types';
-import { PLACE_RECORDS, PLACES, requirePlace } from './place-catalogue';
+import { PLACE_RECORDS } from './place-catalogue';
 import { joinLong, joinShort, toWords } from './place-names';
 import { PROVINCES } from './provinces';
+import { listNames, rank, SUGGESTED_PLACES, weigh } from './suggested-places';
+import { matchWords } from './word-search';
 
 interface Entry {
   /** A name with its words run together, so that spaces and hyphens never matter. */
@@ -17,12 +18,12 @@ interface Entry {
 }
 
 const MAX_SUGGESTIONS = 8;
-const VILLAGE_POPULATION = 700;
 /** A town typed in full comes before any that only starts that way; a neighbourhood, before most. */
 const FULL_NAME_FACTORS = { city: 1e6, neighbourhood: 20, meeting: 20, position: 1 };
 const LATER_WORD_FACTOR = 0.05;
 const MIN_TYPO_LENGTH = 4;
 const LETTERS_PER_TYPO = 4;
+const DOWNTOWN = /\b(downtown|city cent(re|er)|centre ?ville)( (of|de|du)\b)?/;
 
 const spell = (words: string[]): string[] => [...new Set([words.join(''), joinShort(words), joinLong(words)])];
 
@@ -30,18 +31,12 @@ const PROVINCE_KEYS = PROVINCES.flatMap(({ code, names }) =>
   [code, ...names].map((name) => ({ code, key: toWords(name).join('') })),
 );
 
-/** Towns rank by size. A meeting point follows its own town, and a well-known place comes before a roadside. */
-function weigh(place: GeoPlace): number {
-  if (place.kind !== 'meeting') return (place.population || VILLAGE_POPULATION) / (place.kind === 'city' ? 1 : 4);
-  return Math.sqrt(weigh(requirePlace(place.cityId))) / (PLACE_RECORDS[place.index]!.isRoadside ? 2 : 1);
-}
-
 function listEntries(place: GeoPlace): Entry[] {
-  const { name, aliases = [], isRoadside } = PLACE_RECORDS[place.index]!;
+  const { isRoadside } = PLACE_RECORDS[place.index]!;
   const weight = weigh(place);
   const toEntries = (words: string[], factor: number, isName: boolean): Entry[] =>
     spell(words).map((key) => ({ key, place, weight: weight * factor, isName }));
-  const names = [...new Set([...Object.values(toText(name)), ...aliases])].map(toWords);
+  const names = listNames(place).map(toWords);
   const labels = place.kind === 'city' ? [] : [...new Set(Object.values(place.label))].map(toWords);
   const city = toWords(place.city);
   const laterWords = isRoadside ? [] : names.flatMap((words) => words.slice(1).map((_, i) => words.slice(i + 1)));
@@ -58,7 +53,7 @@ let shelves: Map<string, Entry[]> | undefined;
 
 function shelveEntries(): Map<string, Entry[]> {
   const all = new Map<string, Entry[]>();
-  for (const entry of PLACES.flatMap(listEntries)) {
+  for (const entry of SUGGESTED_PLACES.flatMap(listEntries)) {
     for (const start of new Set([entry.key.slice(0, 1), entry.key.slice(0, 2)])) {
       if (!all.has(start)) all.set(start, []);
       all.get(start)!.push(entry);
@@ -68,10 +63,6 @@ function shelveEntries(): Map<string, Entry[]> {
 }
 
 const findShelf = (start: string): Entry[] => (shelves ??= shelveEntries()).get(start) ?? [];
-
-function rank(scored: [GeoPlace, number][]): GeoPlace[] {
-  return scored.sort((a, b) => b[1] - a[1] || a[0].index - b[0].index).map(([place]) => place);
-}
 
 function matchStart(words: string[]): GeoPlace[] {
   // "Mont" may be the start of Montréal, so a last word is shortened only as well as being kept.
@@ -95,7 +86,7 @@ function matchWithProvince(words: string[], match: (name: string[]) => GeoPlace[
     const codes = PROVINCE_KEYS.filter(({ key }) => key.startsWith(tail)).map(({ code }) => code);
     return codes.length > 0 ? match(words.slice(0, i + 1)).filter(({ province }) => codes.includes(province)) : [];
   });
-  return [...new Set([...match(words), ...inProvince])].slice(0, MAX_SUGGESTIONS);
+  return [...match(words), ...inProvince];
 }
 
 function matchMisspelt(words: string[]): GeoPlace[] {
@@ -110,13 +101,33 @@ function matchMisspelt(words: string[]): GeoPlace[] {
   );
 }
 
+/** A town's own position is its centre, so "downtown Toronto" is Toronto. */
+function matchDowntown(words: string[]): GeoPlace[] {
+  const rest = toWords(words.join(' ').replace(DOWNTOWN, ''));
+  if (rest.length === 0 || rest.length === words.length) return [];
+  // "d’Ottawa" has become one word.
+  const spellings = [rest, [rest[0]!.replace(/^d(?=[aeiouh])/, ''), ...rest.slice(1)]];
+  return spellings.flatMap((name) => matchWithProvince(name, matchStart)).filter(({ kind }) => kind === 'city');
+}
+
+/** Each is tried only if those before it find nothing. */
+const MATCHERS: ((words: string[]) => GeoPlace[])[] = [
+  (words) => matchWithProvince(words, matchStart),
+  matchDowntown,
+  matchWords,
+  (words) => matchWithProvince(words, matchMisspelt),
+];
+
 const suggestions = new LRUCache<string, GeoPlace[]>({
   max: 20_000,
   memoMethod: (typed) => {
     const words = toWords(typed).filter((word, i) => i === 0 || word !== 'canada');
     if (words.length === 0) return [];
-    const found = matchWithProvince(words, matchStart);
-    return found.length > 0 ? found : matchWithProvince(words, matchMisspelt);
+    for (const match of MATCHERS) {
+      const found = match(words);
+      if (found.length > 0) return [...new Set(found)].slice(0, MAX_SUGGESTIONS);
+    }
+    return [];
   },
 });
 
