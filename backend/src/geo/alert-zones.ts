@@ -34,6 +34,3 @@ export function isInBuiltUpArea(stops: readonly GeoPlace[], position: LatLng): b
 export function isAtFerry({ ferries }: Pick<Route, 'ferries'>, atM: number): boolean {
   return ferries.some(({ fromM, toM }) => atM >= fromM - TERMINAL_M && atM <= toM + TERMINAL_M);
 }
-
-/** No road has an allowance. This remains only for its caller in tracking/car-watch.ts. */
-export const findRoadDoubtM: (position: LatLng) => number = () => 0;

@@ -1,7 +1,7 @@
 // Follows a car ping by ping: how far along its route it is, and for how long it has been off it or still.
 import type { LatLng } from '@carpool/domain/contracts/place-contract';
 import { MINUTE_MS } from '@carpool/domain/utils/duration';
-import { findRoadDoubtM, isAtFerry, isInBuiltUpArea } from '../geo/alert-zones';
+import { isAtFerry, isInBuiltUpArea } from '../geo/alert-zones';
 import { estimateRadiusM } from '../geo/city-extent';
 import type { GeoPlace, Route } from '../geo/geo-types';
 import { measureM } from '../geo/geometry';
@@ -50,7 +50,7 @@ function advanceWatch({ plan, stops, departMs }: Course, before: Watch | null, p
   const { offM, atM, atMin } = locateOnRoute(plan, ping, before?.progressM);
   const reachedM = before?.reachedM ?? 0;
   const rest = before && measureM(before.rest, ping) <= JITTER_M ? before.rest : ping;
-  if (offM <= OFF_ROUTE_M + findRoadDoubtM(ping) || isAtFerry(plan, atM) || isInBuiltUpArea(stops, ping)) {
+  if (offM <= OFF_ROUTE_M || isAtFerry(plan, atM) || isInBuiltUpArea(stops, ping)) {
     // A driver on the way to the origin may pass later parts of the route; nobody drives it twice as fast as planned.
     const isBelievable = ping.atMs >= departMs + (atMin * MINUTE_MS) / 2;
     return { last: ping, rest, progressM: atM, reachedM: Math.max(reachedM, isBelievable ? atM : 0), offSinceMs: null };
