@@ -1,4 +1,5 @@
 // The support console at a desk, signed in as the sandbox's demo agent.
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import { reportNoShowContract } from '@carpool/domain/contracts/booking-contract';
 import { reportMessageContract } from '@carpool/domain/contracts/moderation-contract';
@@ -116,6 +117,24 @@ test('an SOS shows at once on any page, with its trip and position', async ({ sa
   await expectAccessible(desk);
   await decide(desk, 'Mark as handled');
   await expect(desk.getByText('No open alerts')).toBeVisible();
+});
+
+test('an SOS sent while the queues are first loading shows at once', async ({ sandbox, openDesk }) => {
+  const ride = await startRide(sandbox);
+  const desk = await openDesk('audit');
+  let sos: Promise<unknown> | undefined;
+  await desk.route('**/agent/queues', async (route) => {
+    const isBeforeSos = !sos;
+    const response = await route.fetch();
+    // Replies read before the SOS arrive only after its event.
+    if (isBeforeSos) {
+      await (sos ??= sleep(1000).then(() => ride.passenger.call(sendSosContract, ride.trip)));
+      await sleep(500);
+    }
+    await route.fulfill({ response });
+  });
+  await desk.reload();
+  await expect(link(desk, '1 SOS needs an agent')).toBeVisible({ timeout: 8000 });
 });
 
 test('an identity check is rejected, given more tries, then approved', async ({ sandbox, openAs, openDesk }) => {

@@ -1,7 +1,7 @@
 // The cache of server data, keyed by contract: `[path, input]`.
 import type { Contract, ReplyOf, RequestOf } from '@carpool/domain/contracts/contract';
 import { DAY_MS } from '@carpool/domain/utils/duration';
-import { notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import { onSignOut } from '../store/session-store';
 import { hasCode, isRefusal } from '../utils/api-error';
@@ -63,7 +63,13 @@ export function setCached<C extends Contract>(contract: C, input: RequestOf<C>, 
   queryClient.setQueryData<unknown>(queryOf(contract, input).queryKey, data);
 }
 
+/** Invalidating alone would keep a first load that is under way, whose reply may be older than the news. */
+export async function readAgain(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
+  await queryClient.invalidateQueries(filters);
+}
+
 /** Reads again whatever is on screen from these contracts, for any input. */
 export async function invalidate(...contracts: Contract[]): Promise<void> {
-  await Promise.all(contracts.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+  await Promise.all(contracts.map(({ path }) => readAgain({ queryKey: [path] })));
 }

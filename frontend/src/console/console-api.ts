@@ -3,7 +3,7 @@ import type { Contract, RequestOf } from '@carpool/domain/contracts/contract';
 import { SECOND_MS } from '@carpool/domain/utils/duration';
 import { randomUUID } from 'expo-crypto';
 import { call } from '../api/client';
-import { queryClient } from '../api/queries';
+import { readAgain } from '../api/queries';
 import { link } from '../api/realtime';
 import { startChatClient, type ChatClient } from '../chat/chat-client';
 import { eraseChats, type KeyValueStore } from '../chat/chat-storage';
@@ -22,7 +22,7 @@ const tabStorage: KeyValueStore = {
 };
 
 function refreshConsole(): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/agent/') });
+  return readAgain({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/agent/') });
 }
 
 /** Resolves once the screen shows the result. A refusal often means that the screen was behind, so it is read again too. */
