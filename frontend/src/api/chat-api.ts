@@ -7,7 +7,7 @@ import { eraseChats } from '../chat/chat-storage';
 import { useLanguageStore } from '../store/language-store';
 import { onSignOut } from '../store/session-store';
 import { call } from './client';
-import { queryClient } from './queries';
+import { readAgain } from './queries';
 import { link } from './realtime';
 
 let stopRunningChat: (() => void) | undefined;
@@ -19,7 +19,7 @@ onSignOut(() => {
 });
 
 /** A booking line can change trips, seats, promos and earnings, so whatever is on screen is read again. */
-const refreshScreens = (): void => void queryClient.invalidateQueries();
+const refreshScreens = (): void => void readAgain();
 
 /** Starting afresh skips the wait between retries, and tells the server the current language. */
 function reconnect(): void {

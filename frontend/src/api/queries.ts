@@ -63,10 +63,12 @@ export function setCached<C extends Contract>(contract: C, input: RequestOf<C>, 
   queryClient.setQueryData<unknown>(queryOf(contract, input).queryKey, data);
 }
 
-/** Invalidating alone would keep a first load that is under way, whose reply may be older than the news. */
-export async function readAgain(filters: QueryFilters): Promise<void> {
-  await queryClient.cancelQueries({ ...filters, type: 'active' });
+/** Invalidating only waits for a first load that is under way, whose reply may be older than the news. */
+export async function readAgain(filters: QueryFilters = {}): Promise<void> {
+  const loading = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  const firstLoads = loading.filter(({ state }) => state.data === undefined);
   await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
 /** Reads again whatever is on screen from these contracts, for any input. */
